@@ -1,0 +1,61 @@
+import { defineConfig } from 'eslint/config';
+import native from 'eslint-config-universe/flat/native.js';
+import node from 'eslint-config-universe/flat/node.js';
+import globals from 'globals';
+
+/** Forbids each layer to import the layers listed before it. */
+function oneWay(layers) {
+  return layers
+    .slice(1)
+    .flatMap((target, index) => layers.slice(0, index + 1).map((from) => ({ target, from })));
+}
+
+const zones = [
+  ...oneWay([
+    './app/navigation',
+    './app/components',
+    './app/api',
+    './app/stores',
+    './app/platform',
+  ]),
+  ...oneWay(['./server/features', './server/shared', './server/db']),
+  { target: './core', from: ['./app', './server'] },
+  { target: './app', from: './server' },
+  { target: './server', from: './app' },
+];
+
+const forbidImport = (name, message) => ['error', { paths: [{ name, message }] }];
+
+export default defineConfig([
+  { ignores: ['build/', 'data/', 'data-demo/', 'test-results/', '**/.expo/'] },
+  { files: ['app/**/*.{js,jsx}'], extends: [native] },
+  { files: ['**/*.{js,cjs}'], ignores: ['app/*/**', 'app/index.js'], extends: [node] },
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/named': 'error',
+      'import/namespace': 'off',
+    },
+    settings: { 'import/ignore': ['node_modules'] },
+  },
+  {
+    files: ['app/**/*.{js,jsx}'],
+    languageOptions: { globals: globals['shared-node-browser'] },
+    rules: { 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['app/components/**'],
+    rules: { 'no-restricted-imports': forbidImport('axios', 'Screens call the modules in api/.') },
+  },
+  {
+    files: ['server/features/**/{routes,*Routes}.js'],
+    rules: { 'no-restricted-imports': forbidImport('kysely', 'A route holds no SQL.') },
+  },
+  {
+    files: ['app/**/*.test.{js,jsx}', 'app/test/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  { files: ['e2e/**'], languageOptions: { globals: globals.browser } },
+]);
