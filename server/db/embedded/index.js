@@ -3,7 +3,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream';
 
 import { startEngine } from './engine.js';
-import { lockFolder, socketTo } from './lock.js';
+import { holdFolder, lockFolder, socketTo } from './lock.js';
 import { scheduleUpkeep } from './upkeep.js';
 import { connect } from '../connect.js';
 import { Refusal } from '../refusal.js';
@@ -38,13 +38,8 @@ export async function openInMemory(options) {
 }
 
 export async function openEmbedded({ dataDir, share, log }) {
-  const lock = await lockFolder(dataDir);
+  const lock = await (share ? lockFolder : holdFolder)(dataDir);
   if (lock.holder) {
-    if (!share) {
-      throw new Refusal(
-        `Another Travel Buddy process is using ${dataDir}. Stop it, or set another DATA_DIR.`
-      );
-    }
     const db = connectThrough(() => socketTo(lock.holder), log);
     return { db, engine: 'embedded', close: () => db.destroy() };
   }

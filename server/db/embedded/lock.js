@@ -7,6 +7,8 @@ import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 
+import { Refusal } from '../refusal.js';
+
 const LONGEST_SOCKET_PATH = 100;
 const NOBODY_LISTENS = ['ECONNREFUSED', 'ENOENT', 'ENOTSOCK'];
 const onWindows = process.platform === 'win32';
@@ -72,4 +74,11 @@ export async function lockFolder(dataDir) {
     fs.rmSync(other, { force: true });
   }
   return { server, release };
+}
+
+/** As `lockFolder`, for work that cannot share the folder. */
+export async function holdFolder(dataDir) {
+  const lock = await lockFolder(dataDir);
+  if (!lock.holder) return lock;
+  throw new Refusal(`Another Travel Buddy process is using ${dataDir}. Stop it first.`);
 }

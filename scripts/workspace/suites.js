@@ -1,0 +1,91 @@
+import os from 'node:os';
+import path from 'node:path';
+
+import { filesUnder, isTest } from './files.js';
+import { exportPhones } from './phones.js';
+import { APP_DIR, ROOT, runNode, runNpm, runTool } from './programs.js';
+
+const testsIn = (...targets) =>
+  targets.flatMap((target) => filesUnder(path.join(ROOT, target))).filter(isTest);
+const without = (files, ...targets) => files.filter((file) => !testsIn(...targets).includes(file));
+
+// These start servers as processes of their own, and choose the engine themselves.
+const OPERATIONS = 'server/operations';
+const NEEDS_SERVICES = `${OPERATIONS}/postgres`;
+const PACKAGE = `${OPERATIONS}/package.test.js`;
+
+const nodeTest = (files, env) =>
+  runNode(
+    [
+      '--test',
+      '--test-reporter=spec',
+      '--test-timeout=600000',
+      `--test-concurrency=${os.availableParallelism()}`,
+      ...files,
+    ],
+    { label: 'node --test', env: { TEST_DATABASE_URL: undefined, ...env } }
+  );
+
+async function onPostgres(files) {
+  const { startPostgres } = await import('../../server/testing/postgres.js');
+  const postgres = await startPostgres({ fsync: 'off', max_connections: 300 });
+  try {
+    await nodeTest(files, { TEST_DATABASE_URL: postgres.url });
+  } finally {
+    await postgres.stop();
+  }
+}
+
+export const suites = {
+  lint: {
+    about: 'ESLint and Prettier',
+    run: () => runNpm(['run', '--silent', 'lint']),
+  },
+  server: {
+    about: 'rules, scripts and the server on the embedded engine',
+    builds: ['places'],
+    run: () => nodeTest(without(testsIn('core', 'server', 'scripts', 'bench'), OPERATIONS)),
+  },
+  postgres: {
+    about: 'the server on a temporary PostgreSQL',
+    needs: ['postgres'],
+    builds: ['places'],
+    run: () =>
+      onPostgres(without(testsIn('server'), OPERATIONS, 'server/places', 'server/db/embedded')),
+  },
+  operations: {
+    about: 'starting, crashes, commands and backups',
+    builds: ['places'],
+    run: () => nodeTest(without(testsIn(OPERATIONS), NEEDS_SERVICES, PACKAGE)),
+  },
+  nodes: {
+    about: 'several servers on PostgreSQL and Redis, and moving there',
+    needs: ['postgres', 'redis'],
+    builds: ['places'],
+    run: () => nodeTest(testsIn(NEEDS_SERVICES)),
+  },
+  app: {
+    about: "the app's own tests",
+    run: () => runTool('jest/bin/jest.js', ['--ci'], { cwd: APP_DIR }),
+  },
+  phones: {
+    about: 'the iOS and Android bundles',
+    run: exportPhones,
+  },
+  package: {
+    about: 'the packed tarball, installed elsewhere',
+    builds: ['places', 'web'],
+    run: () => nodeTest(testsIn(PACKAGE)),
+  },
+  browser: {
+    about: 'the web build in Chromium against the real server',
+    needs: ['chromium'],
+    builds: ['places', 'web'],
+    async run() {
+      const { findChromium } = await import('./requirements.js');
+      await runTool('@playwright/test/cli.js', ['test'], {
+        env: { CHROMIUM_PATH: findChromium() },
+      });
+    },
+  },
+};
