@@ -1,6 +1,7 @@
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points. The marks of other scripts
 // (Thai, Devanagari, kana) spell the word, so they stay.
 const ACCENTS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05c1\u05c2]|[\u064b-\u065f]|\u0670|\u0640/g;
+const NOT_ASCII = /[\u0080-\uffff]/;
 const INVISIBLES = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]|\ufe0f/g;
 
 // Letters that Unicode does not split into a base and an accent.
@@ -24,13 +25,16 @@ const UNSPLIT_LETTERS = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g'
 
 /** The form in which text is compared: lower case, no accents, single spaces. */
 export function foldText(text) {
+  const folded = NOT_ASCII.test(text) ? foldLetters(text) : text.toLowerCase();
+  return folded.replace(/\s+/g, ' ').trim();
+}
+
+function foldLetters(text) {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')
     .replace(INVISIBLES, '')
     .replace(UNSPLIT_LETTERS, (letter) => PLAIN_FORMS[letter])
-    .normalize('NFC')
-    .replace(/\s+/g, ' ')
-    .trim();
+    .normalize('NFC');
 }

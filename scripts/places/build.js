@@ -2,6 +2,7 @@
 import KDBush from 'kdbush';
 
 import { buildDivisions } from './divisions.js';
+import { tellNamesakesApart } from './labels.js';
 import { buildLandscapes } from './landscapes.js';
 import { locatePlaces } from './locate.js';
 import { mergePlaces, survivorOf } from './merge.js';
@@ -13,14 +14,16 @@ import { KINDS, encodePlace } from '../../server/places/catalog.js';
 import { writeIndex } from '../../server/places/indexFile.js';
 
 // The least prominence that each grade of the own list (1–5) gives, however few people live there.
-const FAME_FLOORS = [0, 6.2, 6.7, 7.3, 8, 8.8];
-const FAME_BONUS = 0.3;
+const FAME_FLOORS = [0, 6, 6.6, 7.3, 8, 8.8];
+const SIZE_SHARE = 0.3;
+const HAMLET = 3;
 const POPULAR_COUNT = 100;
 
-function prominenceOf({ prominence, fame, kind, sharesTownName }) {
-  if (sharesTownName) return prominence - 1;
+function prominenceOf({ prominence, fame, kind, sharesName }) {
+  if (sharesName && !fame) return prominence - 1;
   if (!fame || kind === 'country') return prominence;
-  return Math.max(prominence + FAME_BONUS * fame, FAME_FLOORS[fame] + prominence / 50);
+  const bySize = SIZE_SHARE * Math.max(0, prominence - HAMLET);
+  return Math.max(prominence + fame / 10, FAME_FLOORS[fame] + bySize);
 }
 
 /** The best-known destinations, each country's first before any country's second. */
@@ -65,6 +68,7 @@ const ownAreas = ownList.filter(({ kind }) => kind !== 'city');
 const { shapes, outlines } = locatePlaces(places, { areas: [...areas, ...ownAreas], towns });
 
 for (const place of places) place.prominence = prominenceOf(place);
+tellNamesakesApart(places);
 places.sort((a, b) => !!a.isUnlisted - !!b.isUnlisted || b.prominence - a.prominence);
 places.forEach((place, rank) => (place.rank = rank));
 const listed = places.filter((place) => !place.isUnlisted);

@@ -2,7 +2,8 @@
 export function groupBy(items, keysOf) {
   const groups = new Map();
   for (const item of items) {
-    for (const key of [keysOf(item)].flat()) {
+    const keys = keysOf(item);
+    for (const key of Array.isArray(keys) ? keys : [keys]) {
       if (groups.has(key)) groups.get(key).push(item);
       else groups.set(key, [item]);
     }

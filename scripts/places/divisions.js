@@ -47,7 +47,7 @@ export const namesOf = ({ name, english, aliases }) => ({
 });
 
 const populationOf = (towns) => sumBy(towns, (town) => town.population);
-const prominenceFor = (towns) => 1.2 + 0.72 * Math.log10(populationOf(towns) + 1000);
+const prominenceFor = (towns) => 1.5 + 0.72 * Math.log10(populationOf(towns) + 1000);
 
 function toState(row) {
   const centre = { lat: row.lat, lng: row.lng };

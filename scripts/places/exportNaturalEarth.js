@@ -8,7 +8,7 @@ import { brotliCompressSync } from 'node:zlib';
 import { NATURAL_EARTH_FILE, packRing } from './naturalEarth.js';
 
 const SIMPLIFY_DEGREES = '0.005';
-const LARGEST_LANDMASS_POINTS = 1500;
+const LARGEST_LANDMASS_POINTS = 9000;
 const NAME_FIELD = /^(name_[a-z]{2}|name_zht|name_?alt|name_local|name_long|formal_en|gn_name)$/;
 
 const folder = process.argv[2];

@@ -1,10 +1,12 @@
 // Natural Earth's islands, ranges, deserts, lakes and capes.
 import { namesOf } from './divisions.js';
-import { circleOf, outlineOf } from './shapes.js';
+import { circleOf, coastFinderOf, outlineOf } from './shapes.js';
 
 // Nobody plans a trip to a plain, a basin or a tundra.
 const DESTINATION_TYPES =
   /^(island|range|desert|pen|geoarea|coast|delta|valley|plateau|gorge|wetlands|cape|waterfall)/i;
+// Outlines drawn for a label on a world map, which take in seas and whole other countries.
+const TOO_VAST = /subcontinent|Malay Archipelago|Greater Sunda|nesia$|Southeast Asia|West Indies/;
 const POINT_RADIUS_KM = 8;
 const SHORE_KM = 3;
 const LARGEST_ROUND_LAKE_KM = 60;
@@ -38,12 +40,16 @@ function toLake(row) {
   return { ...lake, isLake: true, name: `Lake ${lake.name}` };
 }
 
-export function buildLandscapes({ regions, lakes, points }) {
-  const isDestination = (row) => DESTINATION_TYPES.test(row.type);
+export function buildLandscapes({ regions, lakes, points, landmasses }) {
+  const coastAt = coastFinderOf(landmasses);
+  const isDestination = (row) => DESTINATION_TYPES.test(row.type) && !TOO_VAST.test(row.english);
+  const toRegion = (row) => {
+    const sketch = outlineOf(row.polygons);
+    const coast = row.type === 'Island' && coastAt(sketch, sketch.radiusKm);
+    return toArea(row, coast || sketch, 6.3 - 0.2 * row.rank);
+  };
   const areas = [
-    ...regions
-      .filter(isDestination)
-      .map((row) => toArea(row, outlineOf(row.polygons), 6.3 - 0.2 * row.rank)),
+    ...regions.filter(isDestination).map(toRegion),
     ...lakes.map(toLake),
     ...points.filter(isDestination).map((row) => toArea(row, circleOf(row, POINT_RADIUS_KM), 4.3)),
   ];

@@ -1,15 +1,13 @@
 // Works out what contains each place, and the labels and time zone that follow from that.
-import KDBush from 'kdbush';
-
-import { commonest, groupBy, maxBy } from './collections.js';
+import { commonest, groupBy } from './collections.js';
 import { survivorOf } from './merge.js';
-import { boxAround, distanceKm } from '../../core/geo.js';
+import { neighbourFinderOf } from './neighbours.js';
 import { createAreaFinder } from '../../server/places/areas.js';
-import { keyOf } from '../../server/places/names.js';
 import { packOutlines } from '../../server/places/outlines.js';
 
 const MOSTLY = 0.8;
-const NEIGHBOUR_SEARCH_KM = [10, 40, 150, 600];
+const LOCAL_KM = 40;
+const OFF_THE_MAP_KM = 120;
 
 /** The shapes that `createAreaFinder` takes. A merged state still tiles the land. */
 function toShapes(areas) {
@@ -32,55 +30,31 @@ function sizeOf(area) {
   return kind === 'country' ? Number.MAX_SAFE_INTEGER : (squareKm ?? area.squareKm);
 }
 
-function createNeighbourFinder(towns) {
-  const tree = new KDBush(towns.length);
-  for (const town of towns) tree.add(town.lng, town.lat);
-  tree.finish();
-  return (point, accepts) => {
-    for (const km of NEIGHBOUR_SEARCH_KM) {
-      const near = tree.range(...boxAround(point, km)).map((i) => towns[i]);
-      const town = maxBy(near.filter(accepts), (other) => -distanceKm(point, other));
-      if (town) return town;
-    }
-    return undefined;
-  };
-}
-
 /** The zone that the sun suggests, for places hundreds of kilometres from any town. */
 function solarZone({ lng }) {
   const hours = Math.round(lng / 15);
   return `Etc/GMT${hours > 0 ? '-' : '+'}${Math.abs(hours)}`;
 }
 
-/** Namesakes in one state are told apart by county; an area and its town, by the area's type. */
-function labelNamesakes(places) {
-  const labelOf = (place) => [place.kind, place.countryCode, place.region, place.name].join();
-  for (const namesakes of groupBy(places, labelOf).values()) {
-    const first = maxBy(namesakes, (place) => place.prominence + (place.fame ?? 0));
-    for (const place of namesakes.filter((one) => one !== first && one.county)) {
-      place.region = [place.county, place.region].filter(Boolean).join(', ');
-    }
-  }
-  for (const area of places.filter((place) => place.sharesTownName)) {
-    const type = /^[A-Z][a-z]+$/.test(area.type) ? area.type : 'Region';
-    if (/ (Province|Region|District|County|Prefecture|Oblast|State)$/.test(area.name)) continue;
-    if (keyOf(area.name).includes(keyOf(type))) continue;
-    area.aliases.push(area.name);
-    area.name = `${area.name} ${type}`;
-  }
-}
-
 /** Sets `within`, `region`, `countryCode` and `timeZone` on each place, and returns the shapes. */
 export function locatePlaces(places, { areas, towns }) {
   const { shapes, numbers, outlines } = toShapes(areas);
   const { stateNear, areasAround } = createAreaFinder(shapes, outlines);
-  const neighbourOf = createNeighbourFinder(towns);
+  const neighbourOf = neighbourFinderOf(towns);
   const byId = new Map(places.map((place) => [place.id, place]));
+
+  /** An islet with no outline belongs to the state of the nearest town. */
+  function stateOffshore(place) {
+    const isHome = (town) => town.state && town.countryCode === place.countryCode;
+    return neighbourOf(place, isHome, OFF_THE_MAP_KM)?.state;
+  }
 
   function idsAround(place) {
     const isHome = (shape) => !place.countryCode || shapes[shape].countryCode === place.countryCode;
-    const own = numbers.get(place.isState ? place : place.state);
     const shore = stateNear(place, isHome);
+    const own = numbers.get(
+      place.isState ? place : (place.state ?? (shore ? undefined : stateOffshore(place)))
+    );
     const land = own === undefined ? shore : { ...shore, found: own };
     const ids = areasAround(place, land, place.countryCode);
     const country = `ne-${place.countryCode?.toLowerCase()}`;
@@ -99,7 +73,7 @@ export function locatePlaces(places, { areas, towns }) {
       (id) => sizeOf(byId.get(id)) > sizeOf(area) && holdsMost(id)
     );
     const country = area.within.map((id) => byId.get(id)).find(({ kind }) => kind === 'country');
-    area.countryCode ??= country?.countryCode ?? '';
+    area.countryCode ??= country?.countryCode ?? area.listedCountry ?? '';
     area.timeZone ??= commonest(
       own.map((city) => city.timeZone),
       MOSTLY
@@ -114,18 +88,20 @@ export function locatePlaces(places, { areas, towns }) {
   for (const place of places) {
     const around = place.within.map((id) => byId.get(id));
     const state = around.find((area) => area.isState);
-    if (!place.timeZone || (!place.region && place.kind === 'city')) {
+    const isLocal = place.kind === 'city' || place.radiusKm <= LOCAL_KM;
+    if (!place.timeZone || (!place.region && isLocal)) {
       const isHome = (town) => !place.countryCode || town.countryCode === place.countryCode;
       const neighbour =
         (state && neighbourOf(place, (town) => town.state === state)) ?? neighbourOf(place, isHome);
       const country = around.find(({ kind }) => kind === 'country');
       place.timeZone ??= (neighbour ?? country)?.timeZone ?? solarZone(place);
-      if (place.kind === 'city') place.region ??= neighbour?.region;
+      if (isLocal && place.countryCode && !place.isState) place.region ??= neighbour?.region;
     }
     place.region ??= state?.name ?? '';
-    const isOwnLabel = [place.name, ...place.aliases].includes(place.region);
-    if (place.kind === 'country' || (place.kind !== 'city' && isOwnLabel)) place.region = '';
+    const isOwnLabel =
+      place.kind !== 'city' && [place.name, ...place.aliases].includes(place.region);
+    const isCityState = byId.get(`ne-${place.countryCode.toLowerCase()}`)?.isUnlisted;
+    if (place.kind === 'country' || isOwnLabel || isCityState) place.region = '';
   }
-  labelNamesakes(places);
   return { shapes, outlines };
 }

@@ -3,15 +3,18 @@ import { groupBy, maxBy, sumBy } from './collections.js';
 import { distanceKm } from '../../core/geo.js';
 import { coreOf, keyOf, spellingsOf, wordsOf } from '../../server/places/names.js';
 
-const DOUBLED_TOWN_KM = 3;
+const DOUBLED_TOWN_KM = 6;
 const SAME_VILLAGE_KM = 12;
 const ONE_TOWN_ISLAND_KM = 15;
+const SAME_EXTENT_RATIO = 2.3;
 const CITY_STATE_SQUARE_KM = 2600;
 const CITY_STATE_POPULATION_SHARE = 0.3;
 
 const shortKeyOf = (name) => spellingsOf(wordsOf(name)).at(-1);
 const coreKeyOf = (name) => spellingsOf(coreOf(wordsOf(name))).at(-1);
+const townKeyOf = (name) => keyOf(name.replace(/ (city|town|village|city cent(re|er))$/i, ''));
 const keysOf = (place, toKey) => [...new Set([place.name, ...place.aliases].map(toKey))];
+const isDivision = (area) => area.isState || area.members || area.kind === 'country';
 const stays = (place) => !place.mergedInto;
 
 export const survivorOf = (place) => (place.mergedInto ? survivorOf(place.mergedInto) : place);
@@ -28,11 +31,23 @@ function absorb(kept, gone) {
   if (kept.kind === 'country') return;
   kept.aliases.push(kept.name);
   kept.name = gone.name;
-  if (kept.kind !== 'city') kept.kind = gone.kind;
+  if (kept.kind !== 'city') adoptPosition(kept, gone);
+}
+
+/** The own list knows where travellers go. An outline stays unless it is of another size. */
+function adoptPosition(kept, listed) {
+  const { kind, lat, lng, bounds, radiusKm, polygons, isCircle, squareKm, countryCode } = listed;
+  Object.assign(kept, { kind, lat, lng, listedCountry: countryCode });
+  if (!kept.isCircle && sizeRatio(kept, listed) < SAME_EXTENT_RATIO) return;
+  Object.assign(kept, { bounds, radiusKm });
+  if (!isDivision(kept)) Object.assign(kept, { polygons, isCircle, squareKm });
 }
 
 function mergeDoubledTowns(towns) {
-  for (const namesakes of groupBy(towns, (town) => town.countryCode + town.name).values()) {
+  for (const namesakes of groupBy(
+    towns,
+    (town) => town.countryCode + townKeyOf(town.name)
+  ).values()) {
     namesakes.sort((a, b) => b.prominence - a.prominence);
     namesakes.forEach((town, i) => {
       const first = namesakes.find((other) => distanceKm(town, other) < DOUBLED_TOWN_KM);
@@ -48,8 +63,11 @@ function isSameArea(kept, area) {
   const sameName = keysOf(kept, keyOf).includes(keyOf(area.name));
   // A park or a lake is not the province that it is named after.
   if (area.isLake && !kept.isLake) return false;
+  if (/ Park$/.test(area.name) && (kept.isLake || isDivision(kept))) return false;
   if (kept.isState && !sameName && area.kind !== 'island') return false;
+  if (isDivision(area) && area.countryCode !== kept.countryCode) return false;
   if (kept.kind === 'country' && !sameName) return false;
+  if (kept.kind === 'country' && area.kind === 'island' && kept.name === area.name) return true;
   if (!sameName && area.kind !== kept.kind && !kept.isState) return false;
   if (kept.isState && area.isState) return sameName && sizeRatio(kept, area) < 1.05;
   if (area.isState) return sizeRatio(kept, area) < 1.3;
@@ -62,12 +80,14 @@ function mergeAreas(areas) {
   const byKey = new Map();
   for (const area of areas.filter(({ isUnnamed }) => !isUnnamed)) {
     const keys = keysOf(area, coreKeyOf);
-    const namesakes = keys.flatMap((key) => byKey.get(key) ?? []);
+    const namesakes = [...new Set(keys.flatMap((key) => byKey.get(key) ?? []))].filter(stays);
     const same = namesakes.filter(
       (kept) => area.kind !== 'country' && !(kept.fame && area.fame) && isSameArea(kept, area)
     );
     const kept = maxBy(same, (other) => -sizeRatio(other, area));
     if (kept) absorb(kept, area);
+    const doubles = area.fame ? same.filter((other) => other !== kept && !isDivision(other)) : [];
+    for (const double of doubles) absorb(kept, double);
     for (const key of keys) byKey.set(key, [...(byKey.get(key) ?? []), kept ?? area]);
   }
 }
@@ -81,7 +101,11 @@ function mergeOwnTowns(entries, towns, townsNamed) {
     if (entry.townId && !byId.has(entry.townId)) {
       throw new Error(`${entry.id} names ${entry.townId}, which is not in the list of towns.`);
     }
-    if (town) absorb(survivorOf(town), entry);
+    if (!town) continue;
+    const kept = survivorOf(town);
+    absorb(kept, entry);
+    const doubles = near.filter((one) => one !== kept && one.name === entry.name && stays(one));
+    for (const double of doubles) if (double.countryCode === kept.countryCode) absorb(kept, double);
   }
 }
 
@@ -103,7 +127,7 @@ function mergeAreasWithTowns(areas, towns, townsNamed) {
       if (area.radiusKm <= ONE_TOWN_ISLAND_KM && !town.fame) absorb(area, town);
     } else if (area.isState && area.kind === 'region') {
       if (isSmall && town.population >= people * CITY_STATE_POPULATION_SHARE) absorb(town, area);
-      else area.sharesTownName = true;
+      else area.sharesName = true;
     } else if (area.isCircle && !area.isLake) absorb(town, area);
   }
 }

@@ -1,6 +1,7 @@
+import { groupBy } from './collections.js';
 import { packKeys } from '../../server/places/keyTable.js';
 import { coreOf, isGeneric, keyOf, spellingsOf, wordsOf } from '../../server/places/names.js';
-import { NAME_TYPES } from '../../server/places/search.js';
+import { NAME_TYPES } from '../../server/places/scoring.js';
 
 const TYPE = Object.fromEntries(Object.keys(NAME_TYPES).map((name, number) => [name, number]));
 // Only places this prominent are found by their last words ("Vegas") or an airport code.
@@ -29,7 +30,7 @@ function keysOf(place) {
   for (const name of new Set(place.foreignNames)) {
     const words = wordsOf(name);
     add(words, TYPE.foreign);
-    if (isWellKnown) add(coreOf(words), TYPE.foreign);
+    if (isWellKnown) add(coreOf(words), TYPE.lastWords);
   }
   if (isWellKnown) for (const code of place.codes) add([keyOf(code)], TYPE.code);
   return keys;
@@ -41,22 +42,32 @@ export function qualifiersOf(place, countryNames) {
     place.kind === 'city'
       ? [place.county]
       : [place.name, ...place.aliases, ...place.foreignNames, ...place.codes];
-  const countries = (place.within.length === 0 && place.countryCodes) || [];
+  const countries = place.countryCodes?.length > 1 ? place.countryCodes : [];
   const labels = [
     ...own,
     place.region,
     ...((place.state ?? place).localCodes ?? []),
-    ...countries.map((code) => countryNames[code]),
-  ].filter(Boolean);
-  const keys = labels
-    .map(wordsOf)
-    .flatMap((words) => [...spellingsOf(words), coreOf(words).join('')]);
-  return [...new Set(keys)].filter(Boolean);
+    ...[...countries, place.listedCountry].map((code) => countryNames[code]),
+  ];
+  return [...new Set(labels.filter(Boolean).flatMap(labelKeysOf))].filter(Boolean);
+}
+
+const labelKeys = new Map();
+
+function labelKeysOf(label) {
+  if (!labelKeys.has(label)) {
+    const words = wordsOf(label);
+    labelKeys.set(label, [...spellingsOf(words), coreOf(words).join('')]);
+  }
+  return labelKeys.get(label);
 }
 
 /** A KeyTable's arrays from `[key, rank, type]` rows; equal keys keep the order of their ranks. */
-export function packRows(rows) {
-  rows.sort((a, b) => (a[0] < b[0] ? -1 : a[0] > b[0] ? 1 : 0));
+export function packRows(unsorted) {
+  // Sorting in buckets that fit the processor's cache is several times faster.
+  const buckets = groupBy(unsorted, ([key]) => key.slice(0, 2));
+  const byKey = (a, b) => (a[0] < b[0] ? -1 : Number(a[0] > b[0]));
+  const rows = [...buckets.keys()].sort().flatMap((start) => buckets.get(start).sort(byKey));
   return {
     table: packKeys(rows.map((row) => row[0])),
     ranks: Uint32Array.from(rows, (row) => row[1]),

@@ -1,12 +1,14 @@
 import { maxBy, sumBy } from './collections.js';
-import { KM_PER_DEGREE, boxAround, wrapBox, wrapLongitude } from '../../core/geo.js';
+import { KM_PER_DEGREE, boxAround, distanceKm, wrapBox, wrapLongitude } from '../../core/geo.js';
 import {
   createOutlines,
   packOutlines,
   pointTowards,
+  probeAround,
   ringBox,
 } from '../../server/places/outlines.js';
 
+const SHORE_KM = 2;
 const CIRCLE_SIDES = 32;
 // Parts further out than this (Alaska, the Azores) are left out of the view that frames an area.
 const OUTLYING_DEGREES = 6;
@@ -92,4 +94,17 @@ export function circleOf({ lat, lng }, radiusKm) {
 export function finderOf(areas) {
   const shapesAt = createOutlines(packOutlines(areas));
   return (point) => shapesAt(point).map((shape) => areas[shape]);
+}
+
+/** Returns a function that gives an island its real coast, if a landmass of its size lies there. */
+export function coastFinderOf(landmasses) {
+  const landmassesAt = finderOf(landmasses.map((polygon) => ({ polygons: [polygon] })));
+  return (centre, radiusKm) => {
+    const land = probeAround(centre, SHORE_KM, (point) => landmassesAt(point)[0])?.found;
+    const coast = land && outlineOf(land.polygons);
+    const fits = coast?.radiusKm > radiusKm * 0.7 && coast.radiusKm < radiusKm * 1.6;
+    return fits && distanceKm(coast, centre) < radiusKm
+      ? outlineOf(land.polygons, centre)
+      : undefined;
+  };
 }

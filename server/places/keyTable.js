@@ -1,3 +1,7 @@
+const CAREFUL_LETTERS = 4;
+// A wrong first letter is looked for only in its own block of Unicode.
+const ALPHABET_SIZE = 128;
+
 /**
  * Sorted strings held in two typed arrays, so that a million of them cost no objects. A run of
  * keys with a common prefix is a node of a trie, which is how the typo search walks them.
@@ -41,42 +45,66 @@ export class KeyTable {
 
   /**
    * Calls `visit({from, exactEnd, to}, edits)` for each prefix within `maxEdits` insertions,
-   * deletions, changes or swaps of the text. A wrong first letter uses up every edit: it is rare,
-   * and allowing more would multiply the work.
+   * deletions, changes or swaps of the text. The first letters may hold only one of them: more is
+   * rare there, and would multiply the work.
    */
   findSimilar(text, maxEdits, visit) {
+    const typed = Array.from({ length: text.length }, (_, i) => text.charCodeAt(i));
+    const letters = [...new Set(typed)];
     const width = text.length + 1;
     const costs = new Uint8Array(width * (width + maxEdits + 1));
     for (let i = 0; i < width; i++) costs[i] = i;
+    const limitAt = (depth) => (depth < CAREFUL_LETTERS ? 1 : maxEdits);
 
-    const descend = (from, to, depth, previous, allowed) => {
-      const [above, row] = [depth * width, (depth + 1) * width];
-      for (let start = from, end; start < to; start = end) {
-        const letter = this.letterAt(start, depth);
-        end = this.rowAfter(start, to, depth, letter);
-        const limit = depth === 0 && letter !== text.charCodeAt(0) ? 1 : allowed;
-        let least = (costs[row] = depth + 1);
-        for (let i = 1; i < width; i++) {
-          const typed = text.charCodeAt(i - 1);
-          let cost = Math.min(
-            costs[above + i] + 1,
-            costs[row + i - 1] + 1,
-            costs[above + i - 1] + (typed === letter ? 0 : 1)
-          );
-          if (typed === previous && text.charCodeAt(i - 2) === letter) {
-            cost = Math.min(cost, costs[above - width + i - 2] + 1);
-          }
-          costs[row + i] = cost;
-          if (cost < least) least = cost;
+    /** Fills the next row of the edit-distance table, and returns its least cost. */
+    function extend(depth, letter, previous) {
+      const above = depth * width;
+      const row = above + width;
+      let least = depth + 1;
+      costs[row] = least;
+      for (let i = 1; i < width; i++) {
+        const change = costs[above + i - 1] + (typed[i - 1] === letter ? 0 : 1);
+        let cost = Math.min(costs[above + i] + 1, costs[row + i - 1] + 1, change);
+        if (i > 1 && typed[i - 1] === previous && typed[i - 2] === letter) {
+          cost = Math.min(cost, costs[above - width + i - 2] + 1);
         }
-        if (least > limit) continue;
-        const exactEnd = this.rowAfter(start, end, depth + 1, 0);
-        const edits = costs[row + text.length];
-        if (edits > 0 && edits <= limit) visit({ from: start, exactEnd, to: end }, edits);
-        descend(exactEnd, end, depth + 1, letter, limit);
+        costs[row + i] = cost;
+        if (cost < least) least = cost;
+      }
+      return least;
+    }
+
+    /** Follows the rows from `from` that have `letter` at `depth`, and returns their end. */
+    const follow = (from, to, depth, letter, previous) => {
+      const end = this.rowAfter(from, to, depth, letter);
+      const least = extend(depth, letter, previous);
+      if (least > limitAt(depth)) return end;
+      const exactEnd = this.rowAfter(from, end, depth + 1, 0);
+      const edits = costs[(depth + 1) * width + text.length];
+      if (edits > 0 && edits <= maxEdits) visit({ from, exactEnd, to: end }, edits);
+      descend(exactEnd, end, depth + 1, letter, least < limitAt(depth + 1));
+      return end;
+    };
+
+    const descend = (from, to, depth, previous, hasSpareEdit) => {
+      if (hasSpareEdit || to - from < letters.length) {
+        while (from < to) from = follow(from, to, depth, this.letterAt(from, depth), previous);
+        return;
+      }
+      // With no edit to spare, only a letter typed about here can go on.
+      for (const letter of letters) {
+        const position = typed.indexOf(letter, Math.max(0, depth - maxEdits));
+        if (position < 0 || position > depth + maxEdits) continue;
+        const start = this.rowAfter(from, to, depth, letter - 1);
+        if (start < to && this.letterAt(start, depth) === letter) {
+          follow(start, to, depth, letter, previous);
+        }
       }
     };
-    descend(0, this.size, 0, 0, maxEdits);
+
+    const alphabet = typed[0] - (typed[0] % ALPHABET_SIZE);
+    const from = this.rowAfter(0, this.size, 0, alphabet - 1);
+    descend(from, this.rowAfter(from, this.size, 0, alphabet + ALPHABET_SIZE - 1), 0, 0, true);
   }
 }
 

@@ -26,7 +26,10 @@ const GENERIC_WORDS = new Set(
   island islands isle isles isla islas ilha ile iles isola pulau ko koh archipelago atoll
   lake lago lac loch mount mt mountain mountains mts range volcano gunung
   beach beaches playa praia pantai bay coast peninsula valley desert falls waterfall waterfalls
-  gorge canyon forest ruins temple temples caves cave trek trail`.split(/\s+/)
+  gorge canyon forest ruins temple temples caves cave trek trail provincial wildlife sanctuary
+  historic historical site archaeological hills highlands plateau river glacier lagoon lakes`.split(
+    /\s+/
+  )
 );
 const GENERIC_ENDING = /(?<=..)(특별시|광역시|[市県州省島岛시군도])$/u;
 
@@ -44,9 +47,14 @@ export const keyOf = (text) => wordsOf(text).join('');
 /** The words as written and, if it differs, abbreviated: "Saint Paul" also gives "stpaul". */
 export function spellingsOf(words) {
   const written = words.join('');
-  const short = words.map((word) => SHORT_FORMS.get(word) ?? word).join('');
-  return short === written ? [written] : [written, short];
+  if (!words.some((word) => SHORT_FORMS.has(word))) return [written];
+  return [written, words.map((word) => SHORT_FORMS.get(word) ?? word).join('')];
 }
+
+const COMPASS_WORD = /^((north|south)?(east|west)?(ern)?|central|upper|lower)$/;
+
+/** "Northern Thailand" is no place of its own here, but Thailand is near enough. */
+export const withoutCompass = (words) => words.filter((word) => !COMPASS_WORD.test(word));
 
 export const isGeneric = (word) => GENERIC_WORDS.has(word);
 

@@ -2,17 +2,18 @@ import { KINDS } from './catalog.js';
 import { distanceKm } from '../../core/geo.js';
 
 const CITY = KINDS.indexOf('city');
+const COUNTRY = KINDS.indexOf('country');
 const NEIGHBOUR_KM = 60;
 const NEIGHBOURS_TRIED = 3;
 
 /** How the words beside a name fit a place's surroundings, as a change to its score. */
-export const FIT = { whole: 0, neighbour: -0.8, begun: -1, none: -Infinity };
+export const FIT = { whole: 0, neighbour: -0.8, begun: -1, barelyBegun: -3, none: -Infinity };
 
 function fitOf(text, keys) {
   let best = FIT.none;
   for (const key of keys) {
     if (key === text) return FIT.whole;
-    if (key.startsWith(text)) best = Math.max(best, FIT.begun);
+    if (key.startsWith(text)) best = Math.max(best, text.length > 2 ? FIT.begun : FIT.barelyBegun);
     else if (text.startsWith(key) && text.length - key.length > 1) {
       const others = keys.filter((other) => other !== key);
       best = Math.max(best, fitOf(text.slice(key.length), others));
@@ -43,10 +44,12 @@ export function createQualifiers(index, catalog, names) {
     return (rank) => {
       const { within, qualifiers } = catalog.surroundingsAt(rank);
       const keys = [...new Set(qualifiers.concat(...within.map(keysOfArea)))];
-      const isNeighbour = cities.some(
-        (city) =>
-          city !== rank && distanceKm(catalog.pointAt(city), catalog.pointAt(rank)) < NEIGHBOUR_KM
-      );
+      const isNeighbour =
+        index.kinds[rank] !== COUNTRY &&
+        cities.some(
+          (city) =>
+            city !== rank && distanceKm(catalog.pointAt(city), catalog.pointAt(rank)) < NEIGHBOUR_KM
+        );
       const fits = spellings.map((text) => fitOf(text, keys));
       return Math.max(...fits, isNeighbour ? FIT.neighbour : FIT.none);
     };

@@ -1,143 +1,132 @@
+import { KINDS } from './catalog.js';
 import { KeyTable } from './keyTable.js';
-import { coreOf, spellingsOf, wordsOf } from './names.js';
+import { Leaders } from './leaders.js';
+import { coreOf, spellingsOf, withoutCompass, wordsOf } from './names.js';
 import { createQualifiers } from './qualifiers.js';
+import * as scoring from './scoring.js';
 import { distanceKm } from '../../core/geo.js';
 
+const { NAME_TYPES, READINGS } = scoring;
+const TYPES = Object.values(NAME_TYPES);
 const MAX_QUERY_LENGTH = 120;
 const MAX_WORDS = 10;
-const MAX_TYPO_LENGTH = 30;
 const CANDIDATES = 60;
-const QUALIFIED_CANDIDATES = 150;
+const QUALIFIED_CANDIDATES = 100;
+const MISSPELT_SPLITS = 3;
+const SHORTEST_LONE_NAME = 4;
 
-// A score is the place's prominence plus these. One point is worth ten times the population.
-const SCORE = {
-  exact: 2,
-  // A whole name of two or three letters is as likely to be the start of a longer one.
-  exactShort: [0, 0, 0.4, 1.2],
-  edit: -2.9,
-  genericWordsDropped: -1.1,
-  qualified: 0.3,
-  qualifierFirst: -1.5,
-  wordIgnored: -4.5,
-  near: 1.2,
-};
-const NEAR_KM = 300;
-
-/** How a key relates to its place: what it costs when typed whole, and when only begun. */
-export const NAME_TYPES = {
-  main: { whole: 0, begun: 0 },
-  alias: { whole: -0.3, begun: -1.2 },
-  core: { whole: -0.7, begun: -1.3 },
-  foreign: { whole: -1.5, begun: -2.6 },
-  lastWords: { whole: -2.2, begun: -2.8 },
-  code: { whole: -1.6, begun: -Infinity },
-};
-const WHOLE = Object.values(NAME_TYPES).map((type) => type.whole);
-const BEGUN = Object.values(NAME_TYPES).map((type) => type.begun);
-
-const editsAllowed = ({ length }) => (length < 4 ? 0 : length < 7 ? 1 : 2);
-
-/** The best scores so far, by rank. Anything under `floor` can no longer be among them. */
-class Leaders {
-  scores = new Map();
-  floor = -Infinity;
-
-  constructor(size) {
-    this.size = size;
-  }
-
-  add(rank, score) {
-    if (score <= this.floor || score <= this.scores.get(rank)) return;
-    this.scores.set(rank, score);
-    if (this.scores.size < this.size * 2) return;
-    const kept = this.best();
-    this.scores = new Map(kept);
-    this.floor = kept.at(-1)[1];
-  }
-
-  best() {
-    return [...this.scores].sort((a, b) => b[1] - a[1] || a[0] - b[0]).slice(0, this.size);
-  }
-}
+/** Every way to cut the words in two. */
+const splitsOf = (words) =>
+  words.slice(1).map((_, i) => [words.slice(0, i + 1), words.slice(i + 1)]);
 
 export function createSearch(index, catalog) {
   const { nameRanks, nameTypes, prominences } = index;
   const names = new KeyTable(index.nameLetters, index.nameStarts);
   const judge = createQualifiers(index, catalog, names);
 
-  function addRows(leaders, from, to, costs, bonus) {
-    for (let row = from; row < to; row++) {
-      leaders.add(nameRanks[row], prominences[nameRanks[row]] + costs[nameTypes[row]] + bonus);
+  function addRows(leaders, { from, exactEnd, to }, key, { share, plus }, withBegun) {
+    const wholeBonus = scoring.wholeNameBonus(key);
+    for (let row = from, end = withBegun ? to : exactEnd; row < end; row++) {
+      const type = TYPES[nameTypes[row]];
+      const standing = prominences[nameRanks[row]] * type.share + type.plus;
+      const score =
+        row < exactEnd
+          ? standing * share + wholeBonus
+          : standing * share * scoring.BEGUN_SHARE + type.begun;
+      leaders.add(nameRanks[row], score + plus);
     }
   }
 
-  function match(leaders, words, { bonus = 0, begun = false, typos = false }) {
-    const add = ({ from, exactEnd, to }, exact, change, withBegun) => {
-      addRows(leaders, from, exactEnd, WHOLE, exact + change);
-      if (withBegun) addRows(leaders, exactEnd, to, BEGUN, change);
-    };
-    const spellings = spellingsOf(words);
-    const [key] = spellings;
-    const isLatin = key.charCodeAt(0) < 128;
-    const exact = (isLatin ? SCORE.exactShort[key.length] : undefined) ?? SCORE.exact;
-    for (const spelling of spellings) {
-      add(names.find(spelling), exact, bonus, begun && spelling === key);
-    }
-    if (!typos || editsAllowed(key) === 0 || key.length > MAX_TYPO_LENGTH) return;
-    names.findSimilar(key, editsAllowed(key), (rows, edits) =>
-      add(rows, exact, bonus + edits * SCORE.edit, begun && edits === 1 && key.length > 4)
+  function matchSpelt(leaders, words, reading, withBegun = false) {
+    spellingsOf(words).forEach((key, i) =>
+      addRows(leaders, names.find(key), key, reading, withBegun && i === 0)
     );
   }
 
-  /** The words as a name, and again without "beach", "national park" and the like. */
-  function matchName(leaders, words, options) {
-    match(leaders, words, options);
-    const core = coreOf(words);
-    if (core.join('') === words.join('')) return;
-    match(leaders, core, { bonus: (options.bonus ?? 0) + SCORE.genericWordsDropped });
+  function matchMisspelt(leaders, words, reading, withBegun = false) {
+    const key = words.join('');
+    const maxEdits = scoring.editsAllowed(key);
+    if (maxEdits === 0) return;
+    names.findSimilar(key, maxEdits, (rows, edits) => {
+      const share = reading.share * scoring.TYPO_SHARE;
+      const plus = reading.plus - edits * scoring.EDIT_COST;
+      addRows(leaders, rows, key, { share, plus }, withBegun && edits === 1 && key.length > 4);
+    });
   }
 
-  function matchQualified(leaders, name, qualifier, options) {
-    const namesakes = new Leaders(QUALIFIED_CANDIDATES);
-    matchName(namesakes, name, options);
+  /** The words without "beach", "national park" and the like, if they have any. */
+  function matchCore(leaders, words, reading, match = matchSpelt) {
+    const core = coreOf(words);
+    if (core.join('') !== words.join('')) match(leaders, core, reading);
+  }
+
+  /** Keeps those of the namesakes that `find` adds whose surroundings fit the qualifier. */
+  function matchQualified(leaders, qualifier, find) {
+    const namesakes = new Leaders(QUALIFIED_CANDIDATES, leaders.accepts);
+    find(namesakes);
     if (namesakes.scores.size === 0) return;
     const fitAt = judge([...new Set([...spellingsOf(qualifier), coreOf(qualifier).join('')])]);
     for (const [rank, score] of namesakes.best()) leaders.add(rank, score + fitAt(rank));
   }
 
-  function candidatesFor(words, size) {
-    const leaders = new Leaders(size);
-    const splits = words.slice(1).map((_, i) => [words.slice(0, i + 1), words.slice(i + 1)]);
-    matchName(leaders, words, { begun: true });
-    for (const [head, tail] of splits) {
-      matchQualified(leaders, head, tail, { bonus: SCORE.qualified });
-      matchQualified(leaders, tail, head, { bonus: SCORE.qualifierFirst });
+  function isKnownName(words) {
+    const { from, exactEnd } = names.find(words.join(''));
+    for (let row = from; row < exactEnd; row++) {
+      const isOwnName = TYPES[nameTypes[row]].share === 1;
+      if (isOwnName && prominences[nameRanks[row]] >= scoring.KNOWN_PLACE) return true;
     }
-    const foundAsTyped = leaders.scores.size > 0;
-    match(leaders, words, { begun: true, typos: true });
-    if (foundAsTyped) return leaders.best();
-
-    // The slower guesses run only when the words as typed name nothing.
-    const core = coreOf(words);
-    if (core.length < words.length) {
-      match(leaders, core, { bonus: SCORE.genericWordsDropped, typos: true });
-    }
-    for (const [head, tail] of splits.slice(0, 3)) {
-      matchQualified(leaders, head, tail, { bonus: SCORE.qualified, begun: true, typos: true });
-    }
-    for (const [head, tail] of splits) {
-      if (head.join('').length < 4) continue;
-      matchName(leaders, head, { bonus: SCORE.wordIgnored - tail.length });
-    }
-    return leaders.best();
+    return false;
   }
 
-  return function search(query, { limit = 10, near } = {}) {
+  /** The slower guesses, for words that name nothing as they stand. */
+  function guess(leaders, words) {
+    const splits = splitsOf(words);
+    matchCore(leaders, words, READINGS.genericWordsDropped, matchMisspelt);
+    for (const [name, qualifier] of splits.slice(0, MISSPELT_SPLITS)) {
+      matchQualified(leaders, qualifier, (namesakes) => {
+        matchSpelt(namesakes, name, READINGS.qualified, name.join('').length > 2);
+        matchMisspelt(namesakes, name, READINGS.qualified);
+      });
+    }
+    const inland = withoutCompass(words);
+    if (inland.length > 0 && inland.length < words.length) {
+      matchSpelt(leaders, coreOf(inland), READINGS.genericWordsDropped);
+    }
+    for (const [name, ignored] of splits) {
+      if (name.join('').length < SHORTEST_LONE_NAME) continue;
+      const { share, plus } = READINGS.wordsIgnored;
+      matchSpelt(leaders, name, { share, plus: plus - ignored.length * scoring.IGNORED_WORD_COST });
+    }
+  }
+
+  function gather(leaders, words) {
+    const isKnown = isKnownName(words);
+    matchSpelt(leaders, words, READINGS.asTyped, true);
+    matchCore(leaders, words, isKnown ? READINGS.besideKnownName : READINGS.genericWordsDropped);
+    for (const [head, tail] of splitsOf(words)) {
+      matchQualified(leaders, tail, (namesakes) => {
+        matchSpelt(namesakes, head, isKnown ? READINGS.besideKnownName : READINGS.qualified);
+        matchCore(namesakes, head, READINGS.genericWordsDropped);
+      });
+      if (isKnown) continue;
+      matchQualified(leaders, head, (found) => matchSpelt(found, tail, READINGS.qualifierFirst));
+    }
+    if (isKnown) return;
+    if (leaders.scores.size === 0) guess(leaders, words);
+    if (leaders.best()[0]?.[1] >= scoring.CONVINCING_SCORE) return;
+    matchMisspelt(leaders, words, READINGS.asTyped, true);
+  }
+
+  return function search(query, { limit = 10, near, kinds = KINDS } = {}) {
     const words = wordsOf(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_WORDS);
     if (words.length === 0) return [];
+    const isWanted = (rank) => kinds.includes(KINDS[index.kinds[rank]]);
+    const leaders = new Leaders(Math.max(limit, CANDIDATES), isWanted);
+    gather(leaders, words);
     const pull = (rank) =>
-      near ? SCORE.near / (1 + distanceKm(near, catalog.pointAt(rank)) / NEAR_KM) : 0;
-    return candidatesFor(words, Math.max(limit, CANDIDATES))
+      near ? scoring.nearnessBonus(distanceKm(near, catalog.pointAt(rank))) : 0;
+    return leaders
+      .best()
       .map(([rank, score]) => [rank, score + pull(rank)])
       .sort((a, b) => b[1] - a[1])
       .slice(0, limit)
