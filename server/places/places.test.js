@@ -18,6 +18,7 @@ const QUERIES = [
   ['another script', '札幌', 'Sapporo', 'JP'],
   ['a state code', 'Athens, GA', 'Athens', 'US'],
   ['a country', 'merida spain', 'Mérida', 'ES'],
+  ['a district and its city', 'Shibuya Tokyo', 'Shibuya', 'JP'],
   ['an added generic word', 'Anjuna beach', 'Anjuna', 'IN'],
   ['a dropped generic word', 'kruger', 'Kruger National Park', 'ZA'],
   ['a village one letter from a capital', 'Oslob', 'Oslob', 'PH'],

@@ -39,8 +39,8 @@ export function createQualifiers(index, catalog, names) {
       .subarray(0, NEIGHBOURS_TRIED);
   }
 
-  return function judge(spellings) {
-    const cities = citiesNamed(spellings[0]);
+  return function judge(spellings, mayBeNeighbour) {
+    const cities = mayBeNeighbour ? citiesNamed(spellings[0]) : [];
     return (rank) => {
       const { within, qualifiers } = catalog.surroundingsAt(rank);
       const keys = [...new Set(qualifiers.concat(...within.map(keysOfArea)))];

@@ -61,11 +61,14 @@ export function createSearch(index, catalog) {
   }
 
   /** Keeps those of the namesakes that `find` adds whose surroundings fit the qualifier. */
-  function matchQualified(leaders, qualifier, find) {
+  function matchQualified(leaders, qualifier, find, mayBeNeighbour = true) {
     const namesakes = new Leaders(QUALIFIED_CANDIDATES, leaders.accepts);
     find(namesakes);
     if (namesakes.scores.size === 0) return;
-    const fitAt = judge([...new Set([...spellingsOf(qualifier), coreOf(qualifier).join('')])]);
+    const fitAt = judge(
+      [...new Set([...spellingsOf(qualifier), coreOf(qualifier).join('')])],
+      mayBeNeighbour
+    );
     for (const [rank, score] of namesakes.best()) leaders.add(rank, score + fitAt(rank));
   }
 
@@ -109,7 +112,9 @@ export function createSearch(index, catalog) {
         matchCore(namesakes, head, READINGS.genericWordsDropped);
       });
       if (isKnown) continue;
-      matchQualified(leaders, head, (found) => matchSpelt(found, tail, READINGS.qualifierFirst));
+      // "Italy Rome" is Rome, but "Shibuya Tokyo" is not Tokyo.
+      const findTail = (namesakes) => matchSpelt(namesakes, tail, READINGS.qualifierFirst);
+      matchQualified(leaders, head, findTail, false);
     }
     if (isKnown) return;
     if (leaders.scores.size === 0) guess(leaders, words);
