@@ -100,7 +100,8 @@ function repeatProblems(places) {
 
 /** Returns a function that lists what is wrong with the given rows, one line for each problem. */
 export function createDestinationCheck() {
-  const towns = readTowns();
+  // Towns with no GeoNames id cannot be tied to.
+  const towns = readTowns().filter((town) => /^gn-\d+$/.test(town.id));
   const townsById = new Map(towns.map((town) => [town.id, town]));
   const townsByCountry = groupBy(towns, (town) => town.countryCode);
   const statesAt = finderOf(readNaturalEarth().states);
