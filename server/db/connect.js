@@ -30,9 +30,11 @@ class PreparingClient extends pg.Client {
   // Connections to the embedded engine share one backend, so names must differ between them.
   #prefix = randomBytes(4).toString('hex');
   #count = 0;
+  #lost;
   #names = new LRUCache({
     max: PREPARED_PER_CONNECTION,
     dispose: (name) => {
+      delete this.connection.submittedNamedStatements[name];
       delete this.connection.parsedStatements[name];
       this.connection.close({ type: 'S', name });
     },
@@ -44,10 +46,11 @@ class PreparingClient extends pg.Client {
       for (const field of fields) field.name = casing.camelCase(field.name);
     });
     // A connection lost while in use fails its query; unheard, it would also end the process.
-    this.on('error', () => {});
+    this.on('error', (error) => (this.#lost ??= error));
   }
 
   async query(text, values) {
+    if (this.#lost) throw this.#lost;
     if (!values?.length || text.length > LONGEST_PREPARED) return super.query(text, values);
     let name = this.#names.get(text);
     if (!name) this.#names.set(text, (name = `${this.#prefix}_${this.#count++}`));

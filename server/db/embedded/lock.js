@@ -10,7 +10,7 @@ import path from 'node:path';
 import { Refusal } from '../refusal.js';
 
 const LONGEST_SOCKET_PATH = 100;
-const NOBODY_LISTENS = ['ECONNREFUSED', 'ENOENT', 'ENOTSOCK'];
+const NOBODY_LISTENS = ['ECONNREFUSED', 'ECONNRESET', 'ENOENT', 'ENOTSOCK'];
 const onWindows = process.platform === 'win32';
 
 /** Calls `use` with an address for the socket at `file`, whose own path may be too long for one. */
