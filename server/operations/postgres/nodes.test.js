@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import { startPostgres } from '../../testing/postgres.js';
+import { freePort } from '../../testing/process.js';
+import { startRedis } from '../../testing/redis.js';
+import {
+  createBelongings,
+  createScope,
+  eventually,
+  hangout,
+  keepWriting,
+  missingOf,
+  signUp,
+} from '../fixtures.js';
+
+const ask = (socket, event, payload) => socket.timeout(10_000).emitWithAck(event, payload);
+
+test('two servers act as one', async (t) => {
+  const scope = createScope(t);
+  const [postgres, redis] = await Promise.all([startPostgres(), startRedis()]);
+  scope.onEnd(postgres.stop);
+  scope.onEnd(redis.stop);
+  const shared = {
+    DATABASE_URL: postgres.url,
+    REDIS_URL: redis.url,
+    JWT_SECRET: randomUUID(),
+    UPLOADS_DIR: scope.dir(),
+  };
+  const startNode = (settings) => scope.server({ ...shared, DATA_DIR: scope.dir(), ...settings });
+  const PORT = String(await freePort());
+  // Started together on an empty database, so both try to migrate it.
+  const [one, two] = await Promise.all([startNode(), startNode({ PORT })]);
+
+  const host = await signUp(one, 'Ana');
+  const guest = await signUp(two, 'Ben');
+  const { id, chatId } = await one.post('/activities', host, hangout(host));
+  await two.post(`/activities/${id}/join`, guest);
+  const say = (body) =>
+    one.post(`/chats/${chatId}/messages`, host, { body, clientId: randomUUID() });
+
+  async function listenOn(node, user) {
+    const socket = await scope.socket(node, user);
+    socket.on('connect', () => socket.emit('chat:join', { chatId }));
+    assert.equal((await ask(socket, 'chat:join', { chatId })).ok, true);
+    return socket;
+  }
+  const listener = await listenOn(two, guest);
+
+  async function assertLiveAgain() {
+    const body = randomUUID();
+    await eventually(async () => listener.heard.includes(body) || !(await say(body)));
+  }
+
+  await t.test('sign-ins, rows and photos made on one are found on the other', async () => {
+    const { readFrom } = await createBelongings(one);
+    assert.deepEqual(await readFrom(two), await readFrom(one));
+  });
+
+  await t.test('a burst of messages crosses in order', async () => {
+    const sender = await listenOn(one, host);
+    const bodies = Array.from({ length: 20 }, (_, n) => `message ${n}`);
+    for (const body of bodies) {
+      await ask(sender, 'message:send', { chatId, body, clientId: randomUUID() });
+    }
+    await eventually(() => listener.heard.includes(bodies.at(-1)));
+    assert.deepEqual(listener.heard.slice(-bodies.length), bodies);
+  });
+
+  await t.test('who leaves through one server hears nothing more on the other', async () => {
+    const leaver = await signUp(one, 'Cleo');
+    await one.post(`/activities/${id}/join`, leaver);
+    const socket = await listenOn(two, leaver);
+    await one.post(`/activities/${id}/leave`, leaver);
+    await say('after Cleo left');
+    await eventually(() => listener.heard.includes('after Cleo left'));
+    assert.ok((await ask(socket, 'chat:join', { chatId })).error);
+    assert.ok(!socket.heard.includes('after Cleo left'));
+  });
+
+  await t.test('a block and a sign-out on one take effect on the other', async () => {
+    const user = await signUp(two, 'Dev');
+    const socket = await scope.socket(two, user);
+    await two.get(`/activities/${id}`, user);
+    await one.put(`/users/${host.id}/block`, user);
+    await assert.rejects(two.get(`/activities/${id}`, user), { status: 404 });
+    await one.post('/auth/logout', user);
+    await assert.rejects(two.get('/me', user), { status: 401 });
+    await eventually(() => socket.disconnected);
+  });
+
+  await t.test('a limit used up on one is used up on the other', async () => {
+    const strict = await Promise.all([1, 2].map(() => startNode({ RATE_LIMIT_SCALE: '1' })));
+    const wrong = { email: guest.email, password: 'not the right password' };
+    const tryOn = (node) => node.post('/auth/login', null, wrong).catch((error) => error.status);
+    for (let n = 0; n < 100 && (await tryOn(strict[0])) !== 429; n += 1);
+    assert.equal(await tryOn(strict[1]), 429);
+    for (const node of strict) await node.stop();
+  });
+
+  const outages = {
+    Redis: { end: redis.stop, restart: redis.start },
+    PostgreSQL: { end: postgres.crash, restart: postgres.start },
+    'a server': { end: () => two.stop('SIGKILL'), restart: () => startNode({ PORT }) },
+  };
+  for (const [name, { end, restart }] of Object.entries(outages)) {
+    await t.test(`${name} dies under traffic: nothing is lost, and chat recovers`, async () => {
+      const writers = [keepWriting(one, host), keepWriting(two, guest)];
+      for (const writer of writers) scope.onEnd(writer.stop);
+      const progress = () => Promise.all(writers.map((writer) => writer.more()));
+      await progress();
+      await end();
+      if (name !== 'PostgreSQL') await writers[0].more();
+      await restart();
+      await progress();
+      await Promise.all(writers.map((writer) => writer.stop()));
+
+      const acknowledged = writers.flatMap((writer) => writer.acknowledged);
+      assert.deepEqual(await missingOf(two, acknowledged), []);
+      await assertLiveAgain();
+    });
+  }
+});

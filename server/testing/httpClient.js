@@ -1,0 +1,40 @@
+import http from 'node:http';
+import { text as readText } from 'node:stream/consumers';
+
+/** Calls the API over kept-alive connections. Anything but a 2xx throws, with its `status`. */
+export function createClient(url, onCall = () => {}) {
+  const agent = new http.Agent({ keepAlive: true });
+
+  async function call(method, path, user, body) {
+    onCall(method, path);
+    const headers = user ? { authorization: `Bearer ${user.token}` } : {};
+    let payload;
+    if (body !== undefined) {
+      const encoded = body instanceof FormData && new Response(body);
+      payload = encoded ? Buffer.from(await encoded.arrayBuffer()) : JSON.stringify(body);
+      headers['content-type'] = encoded ? encoded.headers.get('content-type') : 'application/json';
+      headers['content-length'] = Buffer.byteLength(payload);
+    }
+    const response = await new Promise((resolve, reject) => {
+      http
+        .request(`${url}/api/v1${path}`, { method, headers, agent }, resolve)
+        .on('error', reject)
+        .end(payload);
+    });
+    const text = await readText(response);
+    const status = response.statusCode;
+    if (status >= 300) {
+      throw Object.assign(new Error(`${method} ${path}: ${status} ${text}`), { status });
+    }
+    return response.headers['content-type']?.includes('json') ? JSON.parse(text) : text;
+  }
+
+  const verb = (method) => (path, user, body) => call(method, path, user, body);
+  return {
+    get: verb('GET'),
+    post: verb('POST'),
+    put: verb('PUT'),
+    patch: verb('PATCH'),
+    delete: verb('DELETE'),
+  };
+}
