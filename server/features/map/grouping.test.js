@@ -1,0 +1,58 @@
+import fc from 'fast-check';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { groupSpots, MOST_PINS } from './grouping.js';
+import { project } from '../../../core/camera.js';
+import { boxContains, WORLD_BOX } from '../../../core/geo.js';
+
+const places = new Map([
+  ['lisbon', { name: 'Lisbon', lat: 38.72, lng: -9.13 }],
+  ['porto', { name: 'Porto', lat: 41.15, lng: -8.61 }],
+]);
+const spot = (lat, lng, placeId, count = 1) => ({
+  lat,
+  lng,
+  ...project({ lat, lng }),
+  placeId,
+  count,
+});
+const total = (items) => items.reduce((sum, { count }) => sum + count, 0);
+
+test('any view gives at most 500 groups, inside it, that add up', () => {
+  const lattice = Array.from({ length: 61 * 61 }, (_, index) =>
+    spot(-90 + (index % 61) * 3, -180 + Math.floor(index / 61) * 6, 'lisbon', 1 + (index % 3))
+  );
+  const [lngs, lats] = [180, 90].map((most) => fc.integer({ min: -most, max: most }));
+  const boxes = fc
+    .tuple(lngs, lats, lngs, lats)
+    .map(([west, a, east, b]) => [west, Math.min(a, b), east, Math.max(a, b)]);
+  fc.assert(
+    fc.property(boxes, fc.integer({ min: 0, max: 22 }), (bbox, zoom) => {
+      const inView = lattice.filter((point) => boxContains(bbox, point));
+      const groups = groupSpots(inView, { bbox, zoom }, places);
+      assert.ok(groups.length <= MOST_PINS);
+      assert.equal(total(groups), total(inView));
+      assert.ok(groups.every((group) => boxContains(bbox, group)));
+    }),
+    { seed: 4, examples: [[WORLD_BOX, 22]] }
+  );
+});
+
+test('a group stands on its busiest destination and knows its extent', () => {
+  const spots = [
+    spot(40.9, -8.61, 'porto', 2),
+    spot(38.7, -9.2, 'lisbon', 2),
+    spot(38.8, -9.1, 'lisbon'),
+  ];
+  assert.deepEqual(groupSpots(spots, { bbox: WORLD_BOX, zoom: 0 }, places), [
+    {
+      lat: 38.72,
+      lng: -9.13,
+      count: 5,
+      bbox: [-9.2, 38.7, -8.61, 40.9],
+      placeName: 'Lisbon',
+      spansPlaces: true,
+    },
+  ]);
+});
