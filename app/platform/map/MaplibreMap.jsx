@@ -8,7 +8,7 @@ import { CAPTION_DROP, CAPTION_SIZE, PIN_SIZE } from './metrics';
 import { colors, fonts, radii } from '../../theme';
 
 function WebMarker({ map, marker, onPress }) {
-  const [element] = useState(() => document.createElement('div'));
+  const [element] = useState(() => window.document.createElement('div'));
   const { lat, lng, key, label, caption } = marker;
   useEffect(() => map.attach(element, { lat, lng }), [map, element, lat, lng]);
   const content = (

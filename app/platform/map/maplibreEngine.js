@@ -13,11 +13,11 @@ let engine;
 
 async function loadEngine() {
   if (engine) return engine;
-  const link = Object.assign(document.createElement('link'), {
+  const link = Object.assign(window.document.createElement('link'), {
     rel: 'stylesheet',
     href: `${ENGINE}.css`,
   });
-  document.head.prepend(link);
+  window.document.head.prepend(link);
   const styled = new Promise((resolve, reject) => {
     link.onload = resolve;
     link.onerror = reject;
