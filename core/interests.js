@@ -1,0 +1,43 @@
+export const INTERESTS = Object.entries({
+  hiking: 'Hiking',
+  food: 'Food',
+  photography: 'Photography',
+  beaches: 'Beaches',
+  surfing: 'Surfing',
+  diving: 'Diving',
+  climbing: 'Climbing',
+  cycling: 'Cycling',
+  running: 'Running',
+  yoga: 'Yoga',
+  camping: 'Camping',
+  wildlife: 'Wildlife',
+  'road-trips': 'Road trips',
+  sailing: 'Sailing',
+  skiing: 'Skiing',
+  coffee: 'Coffee',
+  cooking: 'Cooking',
+  wine: 'Wine',
+  markets: 'Markets',
+  nightlife: 'Nightlife',
+  music: 'Music',
+  dancing: 'Dancing',
+  festivals: 'Festivals',
+  museums: 'Museums',
+  art: 'Art',
+  history: 'History',
+  architecture: 'Architecture',
+  languages: 'Languages',
+  coworking: 'Coworking',
+  volunteering: 'Volunteering',
+  'board-games': 'Board games',
+}).map(([id, label]) => ({ id, label }));
+
+export const INTEREST_LABELS = Object.fromEntries(INTERESTS.map(({ id, label }) => [id, label]));
+
+export const TRAVEL_STYLES = {
+  backpacker: 'Backpacker',
+  nomad: 'Nomad',
+  comfort: 'Comfort',
+  luxury: 'Luxury',
+  adventure: 'Adventure',
+};

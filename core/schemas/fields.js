@@ -1,0 +1,75 @@
+import * as z from 'zod';
+
+import { INTERESTS } from '../interests.js';
+import { LIMITS } from '../limits.js';
+
+// Control characters other than tab and line breaks, and halves of an emoji: neither can be stored.
+const UNSTORABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+
+export const countCharacters = (value) => [...value].length;
+
+/** Trimmed text of `min` to `max` characters. `label` starts its messages: "Title is required". */
+export function text(label, max, { min = 1 } = {}) {
+  return z
+    .string(min > 0 ? `${label} is required` : `${label} must be text`)
+    .trim()
+    .refine((value) => !UNSTORABLE.test(value), `${label} holds a character that cannot be saved`)
+    .refine((value) => min === 0 || value !== '', `${label} is required`)
+    .refine((value) => countCharacters(value) >= min, `${label} needs at least ${min} characters`)
+    .refine((value) => countCharacters(value) <= max, `${label} can be at most ${max} characters`)
+    .meta({ maxLength: max });
+}
+
+export const optionalText = (label, max) => text(label, max, { min: 0 });
+
+export function wholeNumber(label, min, max) {
+  const message = `${label} must be a whole number from ${min} to ${max}`;
+  return z
+    .union([z.number(), z.string().trim().regex(/^\d+$/, message).transform(Number)], message)
+    .pipe(z.int(message).min(min, message).max(max, message));
+}
+
+export const id = z.uuid('This is not a valid id').toLowerCase();
+export const clientId = id.optional();
+export const placeId = z.string('Choose a place').regex(/^[\w-]{1,80}$/, 'Choose a place');
+export const interest = z.enum(
+  INTERESTS.map((entry) => entry.id),
+  'Choose interests from the list'
+);
+
+export const plainDate = z.iso
+  .date('Choose a date (YYYY-MM-DD)')
+  .refine((date) => date >= '2000' && date < '2100', 'Choose a date between 2000 and 2099');
+
+const coordinate = (name, limit) => {
+  const message = `${name} must be a number from -${limit} to ${limit}`;
+  return z.number(message).min(-limit, message).max(limit, message);
+};
+export const position = z.object({
+  lat: coordinate('Latitude', 90),
+  lng: coordinate('Longitude', 180),
+});
+
+/** One of our own uploads. In a form it may still be a `local:` photo, uploaded on sending. */
+export const photoUrl = z.string('Choose a photo').min(1, 'Choose a photo').max(LIMITS.urlLength);
+
+/** An http(s) link; "example.com" gains its https://. */
+export const webLink = text('Link', LIMITS.urlLength)
+  .transform((link) => (/^[a-z][\w+-]*:(?!\d)/i.test(link) ? link : `https://${link}`))
+  .pipe(
+    z.url({
+      protocol: /^https?$/,
+      hostname: /\./,
+      normalize: true,
+      error: 'Enter a web address, such as example.com',
+    })
+  );
+
+export const distinct = (values) => [...new Set(values)];
+
+/** The first message for each top-level field of a zod error. */
+export function fieldMessages(error) {
+  const messages = {};
+  for (const issue of error.issues) messages[issue.path[0] ?? 'body'] ??= issue.message;
+  return messages;
+}
