@@ -13,14 +13,14 @@ const LISTEN_PROBLEMS = {
   ENOTFOUND: ({ host }) => `HOST ${host} is not an address of this machine.`,
 };
 
-/** The app on its database, not yet listening. Gives `{ app, database, close }`. */
-export async function openApp(settings, { share } = {}) {
+/** The app on its database, not yet listening. Gives `{ app, close }`. */
+async function openApp(settings) {
   let app;
   // The database opens before the app's logger exists, and has nothing to say until then.
   const log = Object.fromEntries(
     ['debug', 'warn', 'error'].map((level) => [level, (...args) => app?.log[level](...args)])
   );
-  const database = await openDatabase({ ...settings, share, log });
+  const database = await openDatabase({ ...settings, log });
   async function close() {
     await app?.close();
     await database.close();
@@ -33,7 +33,7 @@ export async function openApp(settings, { share } = {}) {
     await close();
     throw error;
   }
-  return { app, database, close };
+  return { app, close };
 }
 
 /** Gives `{ url, close }` once requests are being answered. */

@@ -60,7 +60,7 @@ export async function linkThroughRedis({ redisUrl, log, topics }) {
 
   return {
     // Made on first use: it starts a reader that only Socket.IO's own close ends.
-    adapter (namespace) {
+    adapter(namespace) {
       adapter ??= createAdapter(events, { streamName: `${PREFIX}:events`, channelPrefix: PREFIX });
       return adapter(namespace);
     },

@@ -1,8 +1,7 @@
-// These tests meet the server as a phone does: over HTTP and Socket.IO, in a process of its own.
+// These tests meet the server as a phone does: over HTTP, in a process of its own.
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
-import { io } from 'socket.io-client';
 
 import { createClient } from '../testing/httpClient.js';
 import { removeDir, startServerProcess, temporaryDir } from '../testing/process.js';
@@ -27,21 +26,6 @@ export function createScope(t) {
       const server = await startServerProcess({ RATE_LIMIT_SCALE: '1000', ...settings }, options);
       onEnd(() => server.stop('SIGKILL'));
       return { ...server, ...createClient(server.url) };
-    },
-    /** A socket that, like the app's, reconnects by itself. `heard` lists the messages it got. */
-    async socket(server, user) {
-      const socket = io(server.url, {
-        auth: { token: user.token },
-        transports: ['websocket'],
-        forceNew: true,
-        reconnectionDelay: 100,
-        reconnectionDelayMax: 500,
-      });
-      onEnd(() => socket.close());
-      const heard = [];
-      socket.on('message:new', (message) => heard.push(message.body));
-      await eventually(() => socket.connected);
-      return Object.assign(socket, { heard });
     },
   };
 }

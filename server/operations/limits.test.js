@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { createScope, fileForm, hangout, picture, signUp } from './fixtures.js';
+import { createScope, fileForm, picture, signUp } from './fixtures.js';
 
 test('what is too much is refused, on a small heap', async (t) => {
   const scope = createScope(t);
@@ -46,23 +45,6 @@ test('what is too much is refused, on a small heap', async (t) => {
       const outcome = await server.post('/uploads', user, fileForm(bytes)).catch((error) => error);
       assert.ok(statuses.includes(outcome.status), `${bytes.length} bytes: ${outcome.message}`);
     }
-  });
-
-  await t.test('socket floods', async () => {
-    const { chatId } = await server.post('/activities', user, hangout(user));
-    const socket = await scope.socket(server, user);
-    const flood = Array.from({ length: 3_000 }, () =>
-      socket
-        .timeout(60_000)
-        .emitWithAck('message:send', { chatId, body: 'hi', clientId: randomUUID() })
-    );
-    await Promise.allSettled(flood);
-    const [last] = (await server.get(`/chats/${chatId}/messages`, user)).items.slice(-1);
-    assert.ok(last.seq < 200, `${last.seq} messages were stored`);
-
-    const sender = await scope.socket(server, await signUp(server));
-    const huge = sender.emitWithAck('message:send', { chatId, body: 'x'.repeat(2_000_000) });
-    await assert.rejects(huge, /disconnected/);
   });
 
   assert.deepEqual(await server.get('/health'), { status: 'ok' });

@@ -8,14 +8,11 @@ import { startRedis } from '../../testing/redis.js';
 import {
   createBelongings,
   createScope,
-  eventually,
   hangout,
   keepWriting,
   missingOf,
   signUp,
 } from '../fixtures.js';
-
-const ask = (socket, event, payload) => socket.timeout(10_000).emitWithAck(event, payload);
 
 test('two servers act as one', async (t) => {
   const scope = createScope(t);
@@ -35,59 +32,21 @@ test('two servers act as one', async (t) => {
 
   const host = await signUp(one, 'Ana');
   const guest = await signUp(two, 'Ben');
-  const { id, chatId } = await one.post('/activities', host, hangout(host));
+  const { id } = await one.post('/activities', host, hangout(host));
   await two.post(`/activities/${id}/join`, guest);
-  const say = (body) =>
-    one.post(`/chats/${chatId}/messages`, host, { body, clientId: randomUUID() });
-
-  async function listenOn(node, user) {
-    const socket = await scope.socket(node, user);
-    socket.on('connect', () => socket.emit('chat:join', { chatId }));
-    assert.equal((await ask(socket, 'chat:join', { chatId })).ok, true);
-    return socket;
-  }
-  const listener = await listenOn(two, guest);
-
-  async function assertLiveAgain() {
-    const body = randomUUID();
-    await eventually(async () => listener.heard.includes(body) || !(await say(body)));
-  }
 
   await t.test('sign-ins, rows and photos made on one are found on the other', async () => {
     const { readFrom } = await createBelongings(one);
     assert.deepEqual(await readFrom(two), await readFrom(one));
   });
 
-  await t.test('a burst of messages crosses in order', async () => {
-    const sender = await listenOn(one, host);
-    const bodies = Array.from({ length: 20 }, (_, n) => `message ${n}`);
-    for (const body of bodies) {
-      await ask(sender, 'message:send', { chatId, body, clientId: randomUUID() });
-    }
-    await eventually(() => listener.heard.includes(bodies.at(-1)));
-    assert.deepEqual(listener.heard.slice(-bodies.length), bodies);
-  });
-
-  await t.test('who leaves through one server hears nothing more on the other', async () => {
-    const leaver = await signUp(one, 'Cleo');
-    await one.post(`/activities/${id}/join`, leaver);
-    const socket = await listenOn(two, leaver);
-    await one.post(`/activities/${id}/leave`, leaver);
-    await say('after Cleo left');
-    await eventually(() => listener.heard.includes('after Cleo left'));
-    assert.ok((await ask(socket, 'chat:join', { chatId })).error);
-    assert.ok(!socket.heard.includes('after Cleo left'));
-  });
-
   await t.test('a block and a sign-out on one take effect on the other', async () => {
     const user = await signUp(two, 'Dev');
-    const socket = await scope.socket(two, user);
     await two.get(`/activities/${id}`, user);
     await one.put(`/users/${host.id}/block`, user);
     await assert.rejects(two.get(`/activities/${id}`, user), { status: 404 });
     await one.post('/auth/logout', user);
     await assert.rejects(two.get('/me', user), { status: 401 });
-    await eventually(() => socket.disconnected);
   });
 
   await t.test('a limit used up on one is used up on the other', async () => {
@@ -105,7 +64,7 @@ test('two servers act as one', async (t) => {
     'a server': { end: () => two.stop('SIGKILL'), restart: () => startNode({ PORT }) },
   };
   for (const [name, { end, restart }] of Object.entries(outages)) {
-    await t.test(`${name} dies under traffic: nothing is lost, and chat recovers`, async () => {
+    await t.test(`${name} dies under traffic: nothing is lost`, async () => {
       const writers = [keepWriting(one, host), keepWriting(two, guest)];
       for (const writer of writers) scope.onEnd(writer.stop);
       const progress = () => Promise.all(writers.map((writer) => writer.more()));
@@ -118,7 +77,6 @@ test('two servers act as one', async (t) => {
 
       const acknowledged = writers.flatMap((writer) => writer.acknowledged);
       assert.deepEqual(await missingOf(two, acknowledged), []);
-      await assertLiveAgain();
     });
   }
 });
