@@ -37,3 +37,8 @@ create table memberships (
   primary key (activity_id, user_id)
 );
 create index memberships_by_user on memberships (user_id);
+
+create index activities_listed_by_start on activities (starts_at, id)
+  where visibility = 'public' and not cancelled and not hidden;
+create index activities_by_point on activities (lat, lng);
+create index activities_by_place on activities (place_id);

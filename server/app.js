@@ -1,0 +1,93 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import jwt from '@fastify/jwt';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import Fastify from 'fastify';
+
+import { LIMITS } from '../core/limits.js';
+import { openCluster } from './cluster/index.js';
+import { accountRoutes } from './features/accounts/routes.js';
+import { authenticate, dropExpiredSessions } from './features/accounts/sessions.js';
+import { activityRoutes } from './features/activities/routes.js';
+import { basemapPlugin } from './features/map/basemap/plugin.js';
+import { photoRoutes } from './features/photos/routes.js';
+import { discardUnusedPhotos } from './features/photos/service.js';
+import { placeRoutes } from './features/places/routes.js';
+import { systemRoutes } from './features/system/routes.js';
+import { replyWithError } from './http/errorReplies.js';
+import { addRoute } from './http/routes.js';
+import { serveWebApp } from './http/webApp.js';
+import { withStoredPlaces } from './shared/places.js';
+import { createRateLimits } from './shared/rateLimits.js';
+import { createViewers } from './shared/viewers.js';
+
+const ROUTES = [systemRoutes, accountRoutes, photoRoutes, placeRoutes, activityRoutes].flat();
+const HOURLY_JOBS = [dropExpiredSessions, discardUnusedPhotos];
+
+async function addPlugins(app, config) {
+  await app.register(helmet, {
+    // Photos are loaded by the development server's pages too.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        workerSrc: ["'self'", 'blob:'],
+        // Phones reach a development server over plain HTTP.
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  // Any origin may call: a request is authorised by its bearer token, never by a cookie.
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+  await app.register(jwt, { secret: config.jwtSecret, sign: { algorithm: 'HS256' } });
+  await app.register(multipart, {
+    limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 4, fieldSize: 1024 },
+  });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Travel Buddy Social', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+}
+
+/** The whole server, not yet listening. `app.ctx` is what services need apart from a caller. */
+export async function buildApp({ config, db, places, clock }) {
+  const app = Fastify({
+    logger: { level: config.logLevel },
+    // Addresses hold positions and unlisted links, so requests are not logged.
+    disableRequestLogging: true,
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 120_000,
+    trustProxy: config.trustProxy,
+    frameworkErrors: replyWithError,
+  });
+  await addPlugins(app, config);
+
+  const cluster = await openCluster({ redisUrl: config.redisUrl, log: app.log });
+  app.addHook('onClose', () => cluster.close());
+  app.decorateRequest('ctx', null);
+  app.decorate('ctx', {
+    config,
+    db,
+    clock,
+    jwt: app.jwt,
+    places: await withStoredPlaces(db, places),
+    viewers: createViewers({ db, cluster }),
+    spend: createRateLimits(cluster, config.rateLimitScale),
+  });
+
+  // Input is checked by zod in addRoute; its JSON schemas only document it.
+  app.setValidatorCompiler(() => () => true);
+  app.setErrorHandler(replyWithError);
+  for (const route of ROUTES) addRoute(app, route, authenticate);
+  for (const job of HOURLY_JOBS) {
+    cluster.every(job.name, 3_600_000, () => job({ ...app.ctx, now: clock.now() }));
+  }
+  await app.register(basemapPlugin, { places, basemapFile: config.basemapFile });
+  await serveWebApp(app, config.webDir);
+  await app.ready();
+  return app;
+}

@@ -1,0 +1,76 @@
+import argon2 from 'argon2';
+import { randomUUID } from 'node:crypto';
+
+import { readOwnProfile } from './profiles.js';
+import { forbidden, refused, unauthenticated } from '../../shared/errors.js';
+
+const SESSION_SECONDS = 30 * 86_400;
+const HASH_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+
+/** A token for a new session, or a later one for `sessionId`. Deleting the row revokes them all. */
+async function issueToken(ctx, userId, sessionId) {
+  const iat = Math.floor(ctx.now / 1000);
+  const exp = iat + SESSION_SECONDS;
+  const expiresAt = new Date(exp * 1000);
+  const sid = sessionId ?? randomUUID();
+  const write = sessionId
+    ? ctx.db.updateTable('sessions').set({ expiresAt }).where('id', '=', sid)
+    : ctx.db.insertInto('sessions').values({ id: sid, userId, expiresAt });
+  await write.execute();
+  const token = ctx.jwt.sign({ sub: userId, sid, iat, exp });
+  return { token, user: await readOwnProfile(ctx, userId) };
+}
+
+export async function signUp(ctx, { email, password }) {
+  const passwordHash = await argon2.hash(password, HASH_COST);
+  const user = await ctx.db
+    .insertInto('users')
+    .values({ email, passwordHash, createdAt: ctx.now })
+    .onConflict((taken) => taken.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  const message = 'This email already has an account. Sign in instead.';
+  if (!user) throw refused('email_taken', message, { email: message });
+  return issueToken(ctx, user.id);
+}
+
+export async function signIn(ctx, { email, password }) {
+  await ctx.spend('password', 'account', email);
+  const user = await ctx.db
+    .selectFrom('users')
+    .select(['id', 'passwordHash', 'status'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (!user?.passwordHash || !(await argon2.verify(user.passwordHash, password))) {
+    throw unauthenticated('The email or password is wrong');
+  }
+  if (user.status !== 'active') throw forbidden('This account is suspended');
+  return issueToken(ctx, user.id);
+}
+
+export const renewSession = (ctx) => issueToken(ctx, ctx.viewer.id, ctx.viewer.sessionId);
+
+export async function signOut({ db, viewer, viewers }) {
+  await db.deleteFrom('sessions').where('id', '=', viewer.sessionId).execute();
+  await viewers.forget(viewer.id);
+}
+
+function readClaims(ctx, token, now) {
+  try {
+    return ctx.jwt.verify(token, { algorithms: ['HS256'], clockTimestamp: now.getTime() });
+  } catch {
+    return null;
+  }
+}
+
+/** The caller behind an Authorization header; null for a guest. */
+export async function authenticate(ctx, header, now) {
+  if (!header) return null;
+  const claims = readClaims(ctx, header.replace(/^Bearer /i, ''), now);
+  const viewer = claims && (await ctx.viewers.find(claims.sub, claims.sid));
+  if (!viewer) throw unauthenticated('You were signed out. Sign in again.');
+  return viewer;
+}
+
+export const dropExpiredSessions = (ctx) =>
+  ctx.db.deleteFrom('sessions').where('expiresAt', '<', ctx.now).execute();

@@ -1,0 +1,74 @@
+import { sql } from 'kysely';
+import * as z from 'zod';
+
+import { invalid } from './errors.js';
+import { findPlace } from './places.js';
+import { boxAround, KM_PER_DEGREE, wrapBox } from '../../core/geo.js';
+import { LIMITS } from '../../core/limits.js';
+import { placeId, position } from '../../core/schemas/fields.js';
+
+const asNumber = (schema) => z.string().trim().min(1).transform(Number).pipe(schema);
+
+export const positionQuery = {
+  lat: asNumber(position.shape.lat).optional(),
+  lng: asNumber(position.shape.lng).optional(),
+};
+
+const BBOX_MESSAGE = 'bbox must be west,south,east,north';
+const RADIUS_MESSAGE = `radiusKm must be from 1 to ${LIMITS.maxRadiusKm}`;
+const edge = asNumber(z.number(BBOX_MESSAGE));
+
+export const areaQuery = {
+  ...positionQuery,
+  radiusKm: asNumber(
+    z.number(RADIUS_MESSAGE).min(1, RADIUS_MESSAGE).max(LIMITS.maxRadiusKm, RADIUS_MESSAGE)
+  ).default(LIMITS.radiusKm),
+  placeId: placeId.optional(),
+  bbox: z
+    .string()
+    .max(200)
+    .transform((value) => value.split(','))
+    .pipe(z.tuple([edge, edge, edge, edge], BBOX_MESSAGE))
+    .refine(([, south, , north]) => south <= north, BBOX_MESSAGE)
+    .transform(wrapBox)
+    .optional(),
+};
+
+function inBox({ lat, lng }, [west, south, east, north]) {
+  const across =
+    west <= east
+      ? sql`${lng} between ${west} and ${east}`
+      : sql`(${lng} >= ${west} or ${lng} <= ${east})`;
+  return sql`(${lat} between ${south} and ${north} and ${across})`;
+}
+
+function inCircle(columns, centre, km) {
+  const cosine = Math.cos((km / KM_PER_DEGREE) * (Math.PI / 180));
+  const [lat, lng] = [centre.lat, centre.lng].map((degrees) => Number(degrees.toFixed(9)));
+  return sql`(${inBox(columns, boxAround(centre, km))}
+    and sind(${columns.lat}) * sind(${lat})
+      + cosd(${columns.lat}) * cosd(${lat}) * cosd(${columns.lng} - ${lng}) >= ${cosine})`;
+}
+
+/** The condition that the row `alias` (its public `lat`, `lng` and `place_id`) is in the area. */
+export function inArea(ctx, alias, { lat, lng, radiusKm, placeId: id, bbox }) {
+  const columns = { lat: sql.ref(`${alias}.lat`), lng: sql.ref(`${alias}.lng`) };
+  const placeColumn = sql.ref(`${alias}.place_id`);
+  // What is placed on a whole region or island shows to anyone inside it.
+  const onAreas = (ids) =>
+    sql`${placeColumn} = any(${ids.filter((each) => ctx.places.get(each)?.kind !== 'country')}::text[])`;
+
+  if (bbox) return inBox(columns, bbox);
+  if (id) {
+    const place = findPlace(ctx, id);
+    const inside =
+      place.kind === 'city'
+        ? inCircle(columns, place, radiusKm)
+        : sql`${placeColumn} in (select id from places where within @> ${[place.id]}::text[])`;
+    return sql`(${inside} or ${onAreas(place.within)})`;
+  }
+  if (lat === undefined && lng === undefined) return sql`true`;
+  if (lat === undefined || lng === undefined) throw invalid({ lat: 'Give both lat and lng' });
+  const centre = { lat, lng };
+  return sql`(${inCircle(columns, centre, radiusKm)} or ${onAreas(ctx.places.areasAt(centre))})`;
+}

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+
+import { invalid } from './errors.js';
+
+export const placeSchema = z.object({
+  id: z.string(),
+  kind: z.enum(['city', 'region', 'island', 'country']),
+  name: z.string(),
+  region: z.string(),
+  country: z.string(),
+  countryCode: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  osmId: z.string(),
+  timeZone: z.string(),
+  radiusKm: z.number(),
+});
+
+const toRow = (id, place) => ({
+  id,
+  lat: place.lat,
+  lng: place.lng,
+  timeZone: place.timeZone,
+  within: [place.id, ...place.within],
+  details: JSON.stringify(place),
+});
+
+/** The bundled list, plus the stored places that it no longer holds. Updates the stored copies. */
+export async function withStoredPlaces(db, places) {
+  const retired = new Map();
+  for (const stored of await db
+    .selectFrom('places')
+    .select(['id', 'within', 'details'])
+    .execute()) {
+    const current = places.get(stored.id);
+    const row = current && toRow(stored.id, current);
+    if (!current) retired.set(stored.id, stored.details);
+    else if (String(row.within) !== String(stored.within)) {
+      await db.updateTable('places').set(row).where('id', '=', stored.id).execute();
+    }
+  }
+  return { ...places, get: (id) => places.get(id) ?? retired.get(id) };
+}
+
+export function findPlace(ctx, id, field = 'placeId') {
+  const place = ctx.places.get(id);
+  if (!place) throw invalid({ [field]: 'This place is not in the list' });
+  return place;
+}
+
+/** Call before storing a row that points at `place`. */
+export const rememberPlace = (ctx, place) =>
+  ctx.db
+    .insertInto('places')
+    .values(toRow(place.id, place))
+    .onConflict((known) => known.doNothing())
+    .execute();

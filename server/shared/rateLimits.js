@@ -1,0 +1,30 @@
+import { ApiError } from './errors.js';
+
+/** Requests in `seconds`, for one action. A whole hostel shares one address, so those are generous. */
+const RATES = {
+  read: { seconds: 60, account: 600, address: 6000 },
+  write: { seconds: 60, account: 60, address: 600 },
+  create: { seconds: 3600, account: 30 },
+  upload: { seconds: 600, account: 60 },
+  signUp: { seconds: 3600, address: 200 },
+  password: { seconds: 900, account: 10 },
+};
+
+/** Gives `spend(rate, 'account' | 'address', key)`, which throws a 429 past the limit. */
+export function createRateLimits(cluster, scale) {
+  const limiters = {};
+  return async function spend(rate, holder, key) {
+    const name = `${rate}:${holder}`;
+    limiters[name] ??= cluster.createLimiter({
+      keyPrefix: name,
+      points: Math.ceil((RATES[rate][holder] ?? RATES[rate].address) * scale),
+      duration: RATES[rate].seconds,
+    });
+    await limiters[name].consume(key).catch((refusal) => {
+      if (refusal instanceof Error) throw refusal;
+      const retryAfter = Math.max(1, Math.ceil(refusal.msBeforeNext / 1000));
+      const message = `Too many tries. Try again in ${Math.ceil(retryAfter / 60)} min.`;
+      throw Object.assign(new ApiError(429, 'rate_limited', message), { retryAfter });
+    });
+  };
+}

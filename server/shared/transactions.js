@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
+/** Runs `work` with a context whose `db` is one transaction. Use only that context inside. */
+export const transact = (ctx, work) => ctx.db.transaction().execute((db) => work({ ...ctx, db }));
+
+/**
+ * Runs `create(tx, id)` in a transaction and gives the new id. A repeat of the caller's `clientId`
+ * creates nothing and gives the first id.
+ */
+export function createOnce(ctx, scope, clientId, create) {
+  return transact(ctx, async (tx) => {
+    const id = randomUUID();
+    if (clientId) {
+      const { resultId } = await tx.db
+        .insertInto('clientRequests')
+        .values({ userId: ctx.viewer.id, scope, clientId, resultId: id })
+        .onConflict((repeat) =>
+          repeat.columns(['userId', 'scope', 'clientId']).doUpdateSet({ scope })
+        )
+        .returning('resultId')
+        .executeTakeFirstOrThrow();
+      if (resultId !== id) return resultId;
+    }
+    await create(tx, id);
+    return id;
+  });
+}
+
+export const allRows = async (ctx, query) => (await query.execute(ctx.db)).rows;
+export const firstRow = async (ctx, query) => (await allRows(ctx, query))[0];
