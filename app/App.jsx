@@ -1,0 +1,59 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { KaushanScript_400Regular } from '@expo-google-fonts/kaushan-script/400Regular';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { keepSessionFresh } from './api/account';
+import { queryClient } from './api/queryClient';
+import RootNavigator from './navigation/RootNavigator';
+import { StandalonePage } from './platform/standalonePage';
+import { restoreDrafts } from './stores/drafts';
+import { restoreSession } from './stores/session';
+import { colors } from './theme';
+
+SplashScreen.preventAutoHideAsync();
+
+export default function App() {
+  const [hasFonts, fontError] = useFonts({
+    Inter_400Regular,
+    Inter_600SemiBold,
+    KaushanScript_400Regular,
+  });
+  const [isRestored, setRestored] = useState(false);
+  const isReady = isRestored && Boolean(hasFonts || fontError);
+
+  useEffect(() => {
+    // Storage that cannot be read leaves a guest, not a blank screen.
+    Promise.allSettled([restoreSession(), restoreDrafts()]).then(() => setRestored(true));
+  }, []);
+
+  useEffect(() => {
+    if (!isReady) return;
+    SplashScreen.hide();
+    return keepSessionFresh();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (StandalonePage) return <StandalonePage />;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <StatusBar style="dark" />
+      <View style={styles.window}>
+        <SafeAreaProvider style={styles.column}>
+          <RootNavigator />
+        </SafeAreaProvider>
+      </View>
+    </QueryClientProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.hairline },
+  column: { width: '100%', maxWidth: 560 },
+});

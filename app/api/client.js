@@ -1,0 +1,44 @@
+import axios from 'axios';
+
+import { serverUrl } from '../platform/serverUrl';
+import { askToSignIn, endSession, useSession } from '../stores/session';
+
+const http = axios.create({ baseURL: `${serverUrl}/api/v1`, timeout: 20_000 });
+
+const UNREACHABLE = 'Could not reach the server. Check your connection and try again.';
+const UNEXPLAINED = 'The server could not do that. Try again in a moment.';
+
+function toFailure({ response }) {
+  const status = response?.status ?? 0;
+  const { message = response ? UNEXPLAINED : UNREACHABLE, fields } = response?.data?.error ?? {};
+  return Object.assign(new Error(message), { status, fields, retryable: !status || status >= 500 });
+}
+
+/** One call with the current token. Throws an Error with `status`, `fields` and `retryable`. */
+export async function send(method, path, options = {}) {
+  const { token } = useSession.getState();
+  const headers = { ...options.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+  try {
+    return (await http.request({ ...options, method, url: path, headers })).data;
+  } catch (error) {
+    const failure = toFailure(error);
+    if (failure.status === 401 && token && token === useSession.getState().token)
+      await endSession();
+    throw failure;
+  }
+}
+
+/** As `send`, but outlives a dead token: a read is repeated as a guest, a write after sign-in. */
+export async function request(method, path, options) {
+  const { user } = useSession.getState();
+  try {
+    return await send(method, path, options);
+  } catch (failure) {
+    if (failure.status !== 401 || !user) throw failure;
+    const isRead = method.toUpperCase() === 'GET';
+    const mayRepeat =
+      isRead || ((await askToSignIn()) && useSession.getState().user.id === user.id);
+    if (!mayRepeat) throw failure;
+    return send(method, path, options);
+  }
+}

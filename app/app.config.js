@@ -1,0 +1,47 @@
+const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
+const INDIGO = '#4F46E5';
+const APP_ID = 'org.travelbuddy.social';
+
+module.exports = {
+  name: 'Travel Buddy',
+  slug: 'travel-buddy-social',
+  version: require('./package.json').version,
+  scheme: 'travelbuddy',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: INDIGO },
+  },
+  web: {
+    output: 'single',
+    favicon: './assets/icon.png',
+    themeColor: INDIGO,
+    description: 'Find company for trips, events and hangouts',
+  },
+  plugins: [
+    'expo-secure-store',
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 220, backgroundColor: INDIGO },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Travel Buddy uses the photo you choose for your profile.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Travel Buddy uses your rough position to show what is near.',
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
+  ],
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
+};

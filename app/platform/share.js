@@ -1,0 +1,8 @@
+import { Share } from 'react-native';
+
+import { serverUrl } from './serverUrl';
+
+export async function shareLink({ title, path }) {
+  await Share.share({ title, message: `${title}\n${serverUrl}${path}` });
+  return 'shared';
+}

@@ -1,0 +1,2 @@
+/** A page shown in place of the app. Only the web build has one. */
+export const StandalonePage = null;
