@@ -3,7 +3,7 @@ import helmet from '@fastify/helmet';
 import jwt from '@fastify/jwt';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 
 import { LIMITS } from '../core/limits.js';
 import { openCluster } from './cluster/index.js';
@@ -58,7 +58,7 @@ export async function buildApp({ config, db, places, clock }) {
   const app = Fastify({
     logger: { level: config.logLevel },
     // Addresses hold positions and unlisted links, so requests are not logged.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 120_000,
     trustProxy: config.trustProxy,

@@ -41,7 +41,8 @@ async function listPage(ctx, query, condition, descending) {
   return page.finish(rows, (row) => present(ctx, row));
 }
 
-export function browseActivities(ctx, query) {
+/** The condition on `activities a` for everything that browses them, so that all views agree. */
+export function listedActivities(ctx, query) {
   const { type, from, to } = query;
   const conditions = [
     sql`a.visibility = 'public' and not a.cancelled and a.ends_at > ${ctx.now}`,
@@ -52,8 +53,11 @@ export function browseActivities(ctx, query) {
     from && sql`a.end_local >= ${`${from}T00:01`}`,
     to && sql`a.start_local < ${`${to}T24`}`,
   ];
-  return listPage(ctx, query, sql.join(conditions.filter(Boolean), sql` and `), false);
+  return sql.join(conditions.filter(Boolean), sql` and `);
 }
+
+export const browseActivities = (ctx, query) =>
+  listPage(ctx, query, listedActivities(ctx, query), false);
 
 export function listOwnActivities(ctx, query) {
   const joined = sql`select activity_id from memberships
