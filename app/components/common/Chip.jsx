@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+
+import Icon from './Icon';
+import Tappable from './Tappable';
+import Text from './Text';
+import { colors, radii, spacing } from '../../theme';
+
+export default function Chip({ label, selected, icon, role = 'button', ...props }) {
+  const color = selected ? 'primary' : 'body';
+  const state = role === 'button' ? { 'aria-selected': selected } : { 'aria-checked': !!selected };
+  return (
+    <Tappable
+      role={role}
+      label={label}
+      style={[styles.chip, selected && styles.selected]}
+      {...state}
+      {...props}>
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="secondary" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      {selected && <Icon name="checkmark-circle" size={16} color={color} />}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    maxWidth: 280,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  label: { flexShrink: 1 },
+});

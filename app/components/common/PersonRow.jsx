@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import Avatar from './Avatar';
+import Icon from './Icon';
+import Tappable from './Tappable';
+import Text from './Text';
+import { spacing } from '../../theme';
+
+export default function PersonRow({ person, onPress, children }) {
+  const Who = onPress ? Tappable : View;
+  return (
+    <View style={styles.row}>
+      <Who style={styles.who} {...(onPress && { onPress, label: person.name })}>
+        <Avatar person={person} />
+        <Text variant="strong" numberOfLines={2} style={styles.name}>
+          {person.name}
+        </Text>
+        {person.verified && (
+          <View role="img" aria-label="Verified">
+            <Icon name="checkmark-circle" size={18} color="primary" />
+          </View>
+        )}
+      </Who>
+      {children && <View style={styles.aside}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  who: { flexGrow: 1, flexBasis: 150, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  name: { flexShrink: 1 },
+  aside: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,32 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import EmptyState from './EmptyState';
+import { colors, spacing } from '../../theme';
+
+/** Shows the data when there is any, even stale; otherwise says why there is none. */
+export default function QueryView({ query, children }) {
+  if (query.data !== undefined) return children(query.data);
+  if (query.isError) {
+    const isGone = query.error.status === 404;
+    return (
+      <EmptyState
+        title={isGone ? 'Not available' : 'This did not load'}
+        message={query.error.message}
+        actionLabel={isGone ? undefined : 'Try again'}
+        onAction={() => query.refetch()}
+      />
+    );
+  }
+  if (query.isPaused)
+    return <EmptyState title="No connection" message="This will load when you are back online." />;
+  return (
+    <ActivityIndicator
+      aria-label="Loading"
+      size="large"
+      color={colors.primary}
+      style={styles.spinner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { padding: spacing.xl * 2 } });

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import IconButton from './IconButton';
+import StatusBanners from './StatusBanners';
+import Text from './Text';
+import Wordmark from './Wordmark';
+import { KeyboardAvoidingView } from './keyboard';
+import { colors, spacing } from '../../theme';
+
+/** With a `title` it is an inner screen with a back button; without, a tab under the wordmark. */
+export default function Screen({ title, right, footer, scroll = true, onBack, children }) {
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const isInner = title !== undefined;
+  // Under a tab, the tab bar already clears the home bar.
+  const edges = { paddingTop: insets.top, paddingBottom: isInner ? insets.bottom : 0 };
+  return (
+    <View style={[styles.page, edges]}>
+      <StatusBanners />
+      <View style={[styles.header, isInner && styles.innerHeader]}>
+        {isInner && (
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            onPress={onBack ?? (() => navigation.goBack())}
+          />
+        )}
+        <View style={styles.fill}>
+          {isInner ? (
+            <Text variant="title" numberOfLines={1}>
+              {title}
+            </Text>
+          ) : (
+            <Wordmark />
+          )}
+        </View>
+        {right}
+      </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.md,
+  },
+  innerHeader: { paddingLeft: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+});

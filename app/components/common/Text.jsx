@@ -1,0 +1,31 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+
+import { colors, fonts } from '../../theme';
+
+/** `color` is a theme colour's name or a colour value. */
+export default function Text({ variant = 'body', color, style, ...props }) {
+  return (
+    <NativeText
+      role={variant === 'headline' || variant === 'title' ? 'heading' : undefined}
+      style={[styles[variant], color && { color: colors[color] ?? color }, style]}
+      {...props}
+    />
+  );
+}
+
+const face = (fontFamily, fontSize, lineHeight, color) => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+  color,
+  letterSpacing: fontSize * -0.015,
+});
+
+const styles = StyleSheet.create({
+  headline: face(fonts.semibold, 24, 32, colors.heading),
+  title: face(fonts.semibold, 20, 26, colors.heading),
+  strong: face(fonts.semibold, 16, 22, colors.heading),
+  body: face(fonts.regular, 16, 23, colors.body),
+  secondary: face(fonts.regular, 14, 20, colors.secondary),
+  caption: face(fonts.regular, 12, 16, colors.secondary),
+});

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormValue } from './useFormValue';
+import { uploadPhoto } from '../../../api/photos';
+import { pickPhoto } from '../../../platform/photos';
+import { spacing } from '../../../theme';
+import Avatar from '../Avatar';
+import Button from '../Button';
+import FieldError from '../FieldError';
+import IconButton from '../IconButton';
+import Notice from '../Notice';
+
+export const PHOTO_UPLOAD = ['photoUpload'];
+
+export default function PhotoField({ form, name, label }) {
+  const { value, error, setValue } = useFormValue(form, name);
+  const upload = useMutation({
+    mutationKey: PHOTO_UPLOAD,
+    networkMode: 'always',
+    mutationFn: (uri) => uploadPhoto(uri),
+    onSuccess: (url) => setValue(url),
+  });
+  const pick = useMutation({
+    networkMode: 'always',
+    mutationFn: () => pickPhoto(),
+    onSuccess: (uri) => uri && upload.mutate(uri),
+  });
+  return (
+    <View style={styles.field}>
+      <View role="group" aria-label={label} style={styles.row}>
+        <Avatar person={{ photoUrl: value }} size={72} />
+        <Button
+          variant="secondary"
+          icon="camera-outline"
+          label={value ? 'Change photo' : 'Add photo'}
+          busy={upload.isPending}
+          onPress={() => pick.mutate()}
+          style={styles.pick}
+        />
+        {!!value && (
+          <IconButton icon="trash-outline" label="Remove photo" onPress={() => setValue(null)} />
+        )}
+      </View>
+      <Notice
+        tone="error"
+        message={upload.error?.message}
+        actionLabel="Retry"
+        onAction={() => upload.mutate(upload.variables)}
+      />
+      <FieldError message={pick.error ? 'That photo could not be read. Try another.' : error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  pick: { flexShrink: 1 },
+});

@@ -1,0 +1,22 @@
+import { useStore } from '@tanstack/react-form';
+import { useIsMutating } from '@tanstack/react-query';
+
+import { PHOTO_UPLOAD } from './PhotoField';
+import Button from '../Button';
+import Notice from '../Notice';
+
+export default function SubmitButton({ form, label }) {
+  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
+  const isUploading = useIsMutating({ mutationKey: PHOTO_UPLOAD }) > 0;
+  return (
+    <>
+      <Notice tone="error" message={form.formError} />
+      <Button
+        label={label}
+        busy={isSubmitting}
+        disabled={isUploading}
+        onPress={() => form.handleSubmit()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+export const colors = {
+  primary: '#4F46E5',
+  primaryTint: '#EEF2FF',
+  tip: '#DFDDFF',
+  page: '#FAFAFA',
+  card: '#FFFFFF',
+  heading: '#111111',
+  body: '#373737',
+  secondary: '#6A6A6A',
+  danger: '#DC2626',
+  dangerTint: '#FEF2F2',
+  border: '#E5E5EC',
+  dashed: '#D3D3DE',
+  hairline: '#F1F1F5',
+  tag: '#EFEAE5',
+  lilac: '#E9CDFF',
+  onLilac: '#533E92',
+  yellow: '#FFF1A8',
+  scrim: 'rgba(0, 0, 0, 0.35)',
+  splash: ['#1D4ED8', '#6D28D9'],
+};
+
+export const fonts = {
+  regular: 'Inter_400Regular',
+  semibold: 'Inter_600SemiBold',
+  script: 'KaushanScript_400Regular',
+};
+
+export const radii = { tag: 6, field: 12, panel: 16, card: 20, pill: 999 };
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, gutter: 16 };
+
+export const sizes = { target: 44, button: 52, column: 480 };
+
+export const shadows = {
+  card: { boxShadow: '0 1px 6px rgba(0, 0, 0, 0.05)' },
+  floating: { boxShadow: '0 6px 12px rgba(0, 0, 0, 0.12)' },
+};
+
+export const kindStyles = {
+  trip: { label: 'Trip', icon: 'airplane', color: colors.primary, tint: colors.primaryTint },
+  event: { label: 'Event', icon: 'ticket', color: colors.onLilac, tint: colors.lilac },
+  hangout: { label: 'Hangout', icon: 'cafe', color: '#7A5200', tint: colors.yellow },
+};
