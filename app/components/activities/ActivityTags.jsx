@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { TYPE_LABELS, seatsText } from './activityText';
+import { spacing } from '../../theme';
+import Tag from '../common/Tag';
+
+const MEMBERSHIP_LABELS = { member: 'You’re going', requested: 'Requested', invited: 'Invited' };
+
+export default function ActivityTags({ activity }) {
+  const labels = [
+    TYPE_LABELS[activity.type],
+    seatsText(activity),
+    activity.status === 'full' && 'Full',
+    activity.visibility === 'invite' && 'Invite only',
+    MEMBERSHIP_LABELS[activity.membership],
+  ];
+  return (
+    <View style={styles.tags}>
+      {labels.filter(Boolean).map((label) => (
+        <Tag key={label} label={label} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});

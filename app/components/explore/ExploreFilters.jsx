@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { ACTIVITY_TYPES } from '../../../core/schemas/activity';
+import { TYPE_LABELS } from '../activities/activityText';
+import Chip from '../common/Chip';
+import ChipRow from '../common/ChipRow';
+import Notice from '../common/Notice';
+import PlaceSheet from '../common/PlaceSheet';
+
+export default function ExploreFilters({ area, type, onType }) {
+  const [searching, setSearching] = useState(false);
+  return (
+    <>
+      <ChipRow>
+        <Chip label="Nearby" selected={area.mode === 'nearby'} onPress={area.chooseNearby} />
+        <Chip label="Anywhere" selected={area.mode === 'anywhere'} onPress={area.chooseAnywhere} />
+        <Chip
+          icon="search"
+          label={area.place?.name ?? 'Find a place'}
+          selected={area.mode === 'place'}
+          onPress={() => setSearching(true)}
+        />
+      </ChipRow>
+      <ChipRow>
+        <Chip label="All" selected={!type} onPress={() => onType(undefined)} />
+        {ACTIVITY_TYPES.map((id) => (
+          <Chip
+            key={id}
+            label={`${TYPE_LABELS[id]}s`}
+            selected={type === id}
+            onPress={() => onType(id)}
+          />
+        ))}
+      </ChipRow>
+      {area.locationMissing && (
+        <Notice
+          tone="tip"
+          message="Your location isn’t available. Allow it in your settings, or search for a place."
+        />
+      )}
+      <PlaceSheet
+        visible={searching}
+        onClose={() => setSearching(false)}
+        onChoose={(place) => {
+          setSearching(false);
+          area.choosePlace(place);
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import ExploreFilters from './ExploreFilters';
+import Shortcuts from './Shortcuts';
+import { useArea } from './useArea';
+import { useActivities } from '../../api/activities';
+import { useSession } from '../../stores/session';
+import { spacing } from '../../theme';
+import ActivityCard from '../activities/ActivityCard';
+import { useSignInGate } from '../auth/useSignInGate';
+import EmptyState from '../common/EmptyState';
+import PagedList from '../common/PagedList';
+import Screen from '../common/Screen';
+import Text from '../common/Text';
+
+export default function ExploreScreen({ navigation }) {
+  const name = useSession((session) => session.user?.name);
+  const gate = useSignInGate();
+  const area = useArea();
+  const [type, setType] = useState();
+  const activities = useActivities({ ...area.params, type });
+  const create = () => gate(() => navigation.navigate('CreateActivity'));
+
+  const header = (
+    <View style={styles.header}>
+      <View>
+        <Text variant="headline">{name ? `Hi ${name},` : 'Hi traveller,'}</Text>
+        <Text variant="headline">where to next?</Text>
+      </View>
+      <Shortcuts
+        onCreate={create}
+        onOpenMine={() => gate(() => navigation.navigate('MyActivities'))}
+      />
+      <View>
+        <Text variant="title" role="heading">
+          Coming up
+        </Text>
+        <Text variant="secondary">{area.caption}</Text>
+      </View>
+      <ExploreFilters area={area} type={type} onType={setType} />
+    </View>
+  );
+  const wayOut =
+    area.mode === 'anywhere'
+      ? { actionLabel: 'Create an activity', onAction: create }
+      : { actionLabel: 'Look worldwide', onAction: area.chooseAnywhere };
+
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        query={activities}
+        header={header}
+        renderItem={({ item }) => <ActivityCard activity={item} />}
+        empty={
+          <EmptyState
+            title={type ? `No ${type}s here yet` : 'Nothing planned here yet'}
+            message="Host the first one, and other travellers can join you."
+            {...wayOut}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.md, paddingBottom: spacing.md } });
