@@ -1,6 +1,14 @@
 import * as z from 'zod';
 
-import { clientId, optionalText, placeId, plainDate, text, wholeNumber } from './fields.js';
+import {
+  clientId,
+  optionalText,
+  placeId,
+  plainDate,
+  position,
+  text,
+  wholeNumber,
+} from './fields.js';
 
 export const ACTIVITY_TYPES = ['trip', 'event', 'hangout'];
 export const ACTIVITY_LIMITS = { title: 100, description: 2000, minCapacity: 2, maxCapacity: 50 };
@@ -23,6 +31,12 @@ export const activityInput = z
     start: wallTime('Choose a start date and time'),
     end: wallTime('Choose an end date and time'),
     capacity: wholeNumber('Capacity', ACTIVITY_LIMITS.minCapacity, ACTIVITY_LIMITS.maxCapacity),
+    meetingPoint: position
+      .extend({
+        label: optionalText('Meeting point', ACTIVITY_LIMITS.title).default(''),
+        isPublic: z.boolean().default(false),
+      })
+      .nullish(),
     visibility: z.enum(['public', 'invite'], 'Choose public or invite only'),
   })
   .refine(({ start, end }) => end > start, {

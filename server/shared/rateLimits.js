@@ -7,7 +7,8 @@ const RATES = {
   create: { seconds: 3600, account: 30 },
   upload: { seconds: 600, account: 60 },
   signUp: { seconds: 3600, address: 200 },
-  password: { seconds: 900, account: 10 },
+  // Tries at one account's password. One address alone cannot lock its owner out.
+  password: { seconds: 900, account: 100, address: 10 },
 };
 
 /** Gives `spend(rate, 'account' | 'address', key)`, which throws a 429 past the limit. */

@@ -47,7 +47,7 @@ export const accountRoutes = [
     access: 'public',
     body: signInInput,
     response: session,
-    handler: (ctx, { body }) => signIn(ctx, body),
+    handler: (ctx, { body, request }) => signIn(ctx, body, request.ip),
   },
   {
     route: 'POST /auth/renew',

@@ -34,7 +34,8 @@ export async function signUp(ctx, { email, password }) {
   return issueToken(ctx, user.id);
 }
 
-export async function signIn(ctx, { email, password }) {
+export async function signIn(ctx, { email, password }, address) {
+  await ctx.spend('password', 'address', `${email}:${address}`);
   await ctx.spend('password', 'account', email);
   const user = await ctx.db
     .selectFrom('users')

@@ -1,5 +1,6 @@
 import { Temporal } from 'temporal-polyfill';
 
+import { publicPoint, requireNearby } from './meetingPoint.js';
 import { seat } from './membership.js';
 import { readActivity } from './queries.js';
 import { foldText } from '../../../core/text.js';
@@ -21,7 +22,10 @@ function atPlace(wallTime, place, field) {
   };
 }
 
-export async function createActivity(ctx, { clientId, placeId, start, end, ...fields }) {
+export async function createActivity(
+  ctx,
+  { clientId, placeId, start, end, meetingPoint, ...fields }
+) {
   const id = await createOnce(ctx, 'activity', clientId, async (tx, activityId) => {
     const place = findPlace(tx, placeId);
     if (place.kind === 'country' && fields.type !== 'trip') {
@@ -29,6 +33,8 @@ export async function createActivity(ctx, { clientId, placeId, start, end, ...fi
     }
     const [from, to] = [atPlace(start, place, 'start'), atPlace(end, place, 'end')];
     if (to.instant <= tx.now) throw invalid({ end: 'The end must be in the future' });
+
+    if (meetingPoint) requireNearby(tx, meetingPoint, place);
 
     await rememberPlace(tx, place);
     const chatId = await openChat(tx, { kind: 'activity', refId: activityId, title: fields.title });
@@ -40,8 +46,8 @@ export async function createActivity(ctx, { clientId, placeId, start, end, ...fi
         hostId: tx.viewer.id,
         searchText: foldText(`${fields.title} ${fields.description}`),
         placeId: place.id,
-        lat: place.lat,
-        lng: place.lng,
+        ...publicPoint(place, meetingPoint),
+        meetingPoint: meetingPoint && JSON.stringify(meetingPoint),
         startsAt: from.instant,
         endsAt: to.instant,
         startLocal: from.local,

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import { meetingPointFor } from './meetingPoint.js';
+import { foldText } from '../../../core/text.js';
 import { inArea } from '../../shared/area.js';
 import { notFound } from '../../shared/errors.js';
 import { keyset } from '../../shared/paging.js';
@@ -13,7 +15,7 @@ const ownState = ({ viewer }) =>
 const selectActivities = (ctx) => sql`
   select a.id, a.type, a.host_id, a.title, a.description, a.place_id, a.lat, a.lng, a.starts_at,
     a.ends_at, a.start_local as start, a.end_local as "end", a.capacity, a.member_count,
-    a.visibility, a.cancelled, a.chat_id, ${personJson('a.host_id')} as host,
+    a.meeting_point, a.visibility, a.cancelled, a.chat_id, ${personJson('a.host_id')} as host,
     ${ownState(ctx)} as membership
   from activities a`;
 
@@ -28,6 +30,7 @@ function statusOf({ cancelled, endsAt, memberCount, capacity }, now) {
 const present = (ctx, row) => ({
   ...row,
   place: ctx.places.get(row.placeId),
+  meetingPoint: meetingPointFor(row),
   status: statusOf(row, ctx.now),
   chatId: row.membership === 'member' ? row.chatId : null,
 });
@@ -43,12 +46,15 @@ async function listPage(ctx, query, condition, descending) {
 
 /** The condition on `activities a` for everything that browses them, so that all views agree. */
 export function listedActivities(ctx, query) {
-  const { type, from, to } = query;
+  const { type, from, to, q = '' } = query;
   const conditions = [
     sql`a.visibility = 'public' and not a.cancelled and a.ends_at > ${ctx.now}`,
     itemListed(ctx.viewer, 'a', 'host_id'),
     inArea(ctx, 'a', query),
     type && sql`a.type = ${type}`,
+    q &&
+      sql`not exists (select from unnest(${foldText(q).split(' ')}::text[]) word
+      where strpos(a.search_text, word) = 0)`,
     // Dates are the destination's own, so they compare with wall times. Ends are exclusive.
     from && sql`a.end_local >= ${`${from}T00:01`}`,
     to && sql`a.start_local < ${`${to}T24`}`,

@@ -9,8 +9,9 @@ import {
   leaveActivity,
 } from './membership.js';
 import { browseActivities, listOwnActivities, readActivity } from './queries.js';
+import { LIMITS } from '../../../core/limits.js';
 import { ACTIVITY_TYPES, activityInput } from '../../../core/schemas/activity.js';
-import { id, plainDate } from '../../../core/schemas/fields.js';
+import { id, optionalText, plainDate, position } from '../../../core/schemas/fields.js';
 import { areaQuery } from '../../shared/area.js';
 import { listOf, pageQuery } from '../../shared/paging.js';
 import { personSummary } from '../../shared/people.js';
@@ -22,6 +23,7 @@ const activity = z.object({
   title: z.string(),
   description: z.string(),
   place: placeSchema,
+  meetingPoint: position.extend({ label: z.string(), isPublic: z.boolean() }).nullable(),
   start: z.string(),
   end: z.string(),
   status: z.enum(['open', 'full', 'cancelled', 'ended']),
@@ -53,6 +55,8 @@ export const activityRoutes = [
     query: pageQuery.extend({
       ...areaQuery,
       type: z.enum(ACTIVITY_TYPES).optional(),
+      q: optionalText('Search', LIMITS.searchLength).optional(),
+      sort: z.enum(['soonest'], 'sort must be soonest').optional(),
       from: plainDate.optional(),
       to: plainDate.optional(),
     }),

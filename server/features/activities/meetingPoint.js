@@ -1,0 +1,26 @@
+import { distanceKm, snapToGrid } from '../../../core/geo.js';
+import { invalid } from '../../shared/errors.js';
+
+const CITY_REACH_KM = 50;
+
+export function requireNearby(ctx, point, place) {
+  if (place.kind === 'city') {
+    if (distanceKm(point, place) <= CITY_REACH_KM) return;
+    throw invalid({ meetingPoint: `Meet within ${CITY_REACH_KM} km of ${place.name}` });
+  }
+  if (!ctx.places.areasAt(point).includes(place.id)) {
+    throw invalid({ meetingPoint: `Meet inside ${place.name}` });
+  }
+}
+
+/** The one point that filters and the map use, so that queries cannot home in on the exact one. */
+export function publicPoint(place, meetingPoint) {
+  if (meetingPoint && !meetingPoint.isPublic) return snapToGrid(meetingPoint);
+  const { lat, lng } = meetingPoint ?? place;
+  return { lat, lng };
+}
+
+export function meetingPointFor({ meetingPoint, membership, lat, lng }) {
+  if (!meetingPoint || meetingPoint.isPublic || membership === 'member') return meetingPoint;
+  return { lat, lng, label: '', isPublic: false };
+}
