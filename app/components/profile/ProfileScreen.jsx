@@ -1,0 +1,33 @@
+import PersonSummary from './PersonSummary';
+import { signOut } from '../../api/account';
+import { useSession } from '../../stores/session';
+import { useSignInGate } from '../auth/useSignInGate';
+import Button from '../common/Button';
+import EmptyState from '../common/EmptyState';
+import Screen from '../common/Screen';
+import ValueRow from '../common/ValueRow';
+
+export default function ProfileScreen({ navigation }) {
+  const user = useSession((session) => session.user);
+  const gate = useSignInGate();
+
+  return (
+    <Screen>
+      {user?.onboarded ? (
+        <>
+          <PersonSummary person={user} />
+          <ValueRow label="My activities" onPress={() => navigation.navigate('MyActivities')} />
+        </>
+      ) : (
+        <EmptyState
+          title="Travel is better with company"
+          message="With a profile you can host and join trips, events and hangouts."
+          actionLabel={user ? 'Finish your profile' : 'Sign in'}
+          onAction={() => gate()}
+        />
+      )}
+      <ValueRow label="Credits" onPress={() => navigation.navigate('Credits')} />
+      {user && <Button variant="secondary" label="Sign out" onPress={signOut} />}
+    </Screen>
+  );
+}
