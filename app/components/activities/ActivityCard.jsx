@@ -13,7 +13,6 @@ export default function ActivityCard({ activity }) {
   return (
     <Card
       testID="activity-card"
-      style={styles.card}
       onPress={() => navigation.navigate('Activity', { id: activity.id })}>
       <View style={styles.row}>
         <View style={styles.facts}>
@@ -28,7 +27,7 @@ export default function ActivityCard({ activity }) {
         {isClosed(activity) ? (
           <Text variant="secondary">{countdownText(activity)}</Text>
         ) : (
-          <Text variant="title" color={colors.primary}>
+          <Text variant="title" role="none" color={colors.primary}>
             {countdownText(activity)}
           </Text>
         )}
@@ -39,7 +38,6 @@ export default function ActivityCard({ activity }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   facts: { flex: 1, gap: spacing.xs },
 });

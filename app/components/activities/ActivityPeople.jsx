@@ -27,7 +27,7 @@ export function JoinRequests({ activity }) {
   const waiting = !useOnline() || reply.isPending;
   if (!activity.requests?.length || isClosed(activity)) return null;
   return (
-    <Card style={styles.section}>
+    <Card>
       <Text variant="title">Asking to join</Text>
       {reply.error && <Notice tone="error" message={reply.error.message} />}
       {activity.requests.map((person) => (
@@ -55,7 +55,7 @@ export function JoinRequests({ activity }) {
 export function Members({ activity: { host, members } }) {
   const gate = useSignInGate();
   return (
-    <Card style={styles.section} testID="members">
+    <Card testID="members">
       <Text variant="title">Who’s going</Text>
       <LinkedPerson person={host}>
         <Tag label="Host" />

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import ActivityActions from './ActivityActions';
 import { JoinRequests, Members } from './ActivityPeople';
 import ActivityTags from './ActivityTags';
-import { TYPE_LABELS, momentText } from './activityText';
+import { momentText } from './activityText';
 import { activityPath, useActivity } from '../../api/activities';
 import { shareLink } from '../../platform/share';
-import { colors, spacing } from '../../theme';
+import { colors, kindStyles, spacing } from '../../theme';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
@@ -32,9 +32,7 @@ function Fact({ icon, label, value }) {
 function Summary({ activity }) {
   return (
     <Card style={styles.stack}>
-      <Text variant="headline" role="heading">
-        {activity.title}
-      </Text>
+      <Text variant="headline">{activity.title}</Text>
       <ActivityTags activity={activity} />
       <Fact icon="location-outline" label="Where" value={placeLabel(activity.place)} />
       <Fact
@@ -58,7 +56,7 @@ export default function ActivityScreen({ route }) {
 
   return (
     <Screen
-      title={TYPE_LABELS[activity?.type] ?? 'Activity'}
+      title={kindStyles[activity?.type]?.label ?? 'Activity'}
       right={
         activity && <IconButton icon="share-outline" label="Share" onPress={() => share.mutate()} />
       }

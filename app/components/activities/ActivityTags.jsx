@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { TYPE_LABELS, seatsText } from './activityText';
-import { spacing } from '../../theme';
+import { seatsText } from './activityText';
+import { kindStyles, spacing } from '../../theme';
 import Tag from '../common/Tag';
 
 const MEMBERSHIP_LABELS = { member: 'You’re going', requested: 'Requested', invited: 'Invited' };
 
 export default function ActivityTags({ activity }) {
   const labels = [
-    TYPE_LABELS[activity.type],
+    kindStyles[activity.type].label,
     seatsText(activity),
     activity.status === 'full' && 'Full',
     activity.visibility === 'invite' && 'Invite only',

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import uuid from 'react-native-uuid';
 
-import { TYPE_LABELS } from './activityText';
 import { ACTIVITY_TYPES, activityInput } from '../../../core/schemas/activity';
 import { useCreateActivity } from '../../api/activities';
+import { kindStyles } from '../../theme';
 import Screen from '../common/Screen';
 import ChoiceField from '../common/form/ChoiceField';
 import DateTimeField from '../common/form/DateTimeField';
@@ -12,7 +12,7 @@ import SubmitButton from '../common/form/SubmitButton';
 import TextField from '../common/form/TextField';
 import { useSchemaForm } from '../common/form/useSchemaForm';
 
-const TYPES = ACTIVITY_TYPES.map((id) => ({ id, label: TYPE_LABELS[id] }));
+const TYPES = ACTIVITY_TYPES.map((id) => ({ id, ...kindStyles[id] }));
 const VISIBILITIES = [
   { id: 'public', label: 'Anyone' },
   { id: 'invite', label: 'People I approve' },

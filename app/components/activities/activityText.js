@@ -1,7 +1,5 @@
 import { differenceInCalendarDays, format, parseISO } from 'date-fns';
 
-export const TYPE_LABELS = { trip: 'Trip', event: 'Event', hangout: 'Hangout' };
-
 const CLOSED_LABELS = { cancelled: 'Cancelled', ended: 'Ended' };
 
 // Times arrive as wall time plus offset. They are read as text so the device's zone plays no part.

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { ACTIVITY_TYPES } from '../../../core/schemas/activity';
-import { TYPE_LABELS } from '../activities/activityText';
+import { kindStyles } from '../../theme';
 import Chip from '../common/Chip';
 import ChipRow from '../common/ChipRow';
 import Notice from '../common/Notice';
@@ -26,7 +26,7 @@ export default function ExploreFilters({ area, type, onType }) {
         {ACTIVITY_TYPES.map((id) => (
           <Chip
             key={id}
-            label={`${TYPE_LABELS[id]}s`}
+            label={`${kindStyles[id].label}s`}
             selected={type === id}
             onPress={() => onType(id)}
           />
@@ -41,10 +41,7 @@ export default function ExploreFilters({ area, type, onType }) {
       <PlaceSheet
         visible={searching}
         onClose={() => setSearching(false)}
-        onChoose={(place) => {
-          setSearching(false);
-          area.choosePlace(place);
-        }}
+        onChoose={area.choosePlace}
       />
     </>
   );

@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import ExploreFilters from './ExploreFilters';
 import Shortcuts from './Shortcuts';
 import { useArea } from './useArea';
 import { useActivities } from '../../api/activities';
 import { useSession } from '../../stores/session';
-import { spacing } from '../../theme';
 import ActivityCard from '../activities/ActivityCard';
 import { useSignInGate } from '../auth/useSignInGate';
 import EmptyState from '../common/EmptyState';
@@ -23,23 +22,18 @@ export default function ExploreScreen({ navigation }) {
   const create = () => gate(() => navigation.navigate('CreateActivity'));
 
   const header = (
-    <View style={styles.header}>
-      <View>
-        <Text variant="headline">{name ? `Hi ${name},` : 'Hi traveller,'}</Text>
-        <Text variant="headline">where to next?</Text>
-      </View>
+    <>
+      <Text variant="headline">{`Hi ${name || 'traveller'},\nwhere to next?`}</Text>
       <Shortcuts
         onCreate={create}
         onOpenMine={() => gate(() => navigation.navigate('MyActivities'))}
       />
       <View>
-        <Text variant="title" role="heading">
-          Coming up
-        </Text>
+        <Text variant="title">Coming up</Text>
         <Text variant="secondary">{area.caption}</Text>
       </View>
       <ExploreFilters area={area} type={type} onType={setType} />
-    </View>
+    </>
   );
   const wayOut =
     area.mode === 'anywhere'
@@ -63,5 +57,3 @@ export default function ExploreScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: spacing.md, paddingBottom: spacing.md } });

@@ -1,25 +1,20 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
+import Tappable from '../common/Tappable';
 import Text from '../common/Text';
 
-const BADGE = 40;
-
-function Shortcut({ icon, title, hint, onPress }) {
+function Shortcut({ icon, tint, title, hint, onPress }) {
   return (
-    <Pressable
-      role="button"
-      aria-label={title}
-      onPress={onPress}
-      style={({ pressed }) => [styles.shortcut, pressed && styles.pressed]}>
-      <View style={styles.badge}>
-        <Icon name={icon} size={22} color={colors.primary} />
+    <Tappable label={title} onPress={onPress} style={styles.shortcut}>
+      <View style={[styles.badge, { backgroundColor: tint }]}>
+        <Icon name={icon} size={22} color="onLilac" />
       </View>
       <Text variant="strong">{title}</Text>
       <Text variant="caption">{hint}</Text>
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -28,6 +23,7 @@ export default function Shortcuts({ onCreate, onOpenMine }) {
     <Card style={styles.panel}>
       <Shortcut
         icon="add"
+        tint={colors.lilac}
         title="Host something"
         hint="Trip, event or hangout"
         onPress={onCreate}
@@ -35,8 +31,9 @@ export default function Shortcuts({ onCreate, onOpenMine }) {
       <View style={styles.divider} />
       <Shortcut
         icon="briefcase-outline"
+        tint={colors.yellow}
         title="My activities"
-        hint="What you host or joined"
+        hint="Hosted and joined"
         onPress={onOpenMine}
       />
     </Card>
@@ -44,16 +41,8 @@ export default function Shortcuts({ onCreate, onOpenMine }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', gap: spacing.md },
+  panel: { flexDirection: 'row', gap: spacing.lg },
   shortcut: { flex: 1, gap: spacing.xs },
-  pressed: { opacity: 0.6 },
-  divider: { width: StyleSheet.hairlineWidth, backgroundColor: colors.border },
-  badge: {
-    width: BADGE,
-    height: BADGE,
-    borderRadius: BADGE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.primarySoft,
-  },
+  divider: { width: 1, backgroundColor: colors.hairline },
+  badge: { alignSelf: 'flex-start', padding: spacing.sm, borderRadius: radii.pill },
 });
