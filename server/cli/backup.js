@@ -83,9 +83,12 @@ export async function restore(config, file, { replace }) {
 
   return withStagingDir(config.dataDir, async (dir) => {
     const filter = (_name, entry) => ['File', 'Directory'].includes(entry.type);
-    await tar.extract({ file, cwd: dir, strict: true, filter }).catch((error) => {
+    try {
+      // The asynchronous form keeps writing after it fails, into a folder that is being removed.
+      tar.extract({ file, cwd: dir, strict: true, filter, sync: true });
+    } catch (error) {
       throw error.syscall ? error : damaged(error.message);
-    });
+    }
     const manifest = await withDatabase(config, (db) =>
       loadDatabase(db, path.join(dir, 'tables'), { replace })
     );

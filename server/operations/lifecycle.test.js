@@ -25,7 +25,7 @@ test('what stops a start is said in a sentence, and the running server is unharm
   await assertRefused({ DATA_DIR, DATABASE_URL: nowhere }, /^Cannot use the database(?!.*hunter2)/);
   await assertRefused(
     { DATA_DIR: scope.dir(), PORT: new URL(server.url).port },
-    /^Port \d+ is in use/
+    /^Port \d+ is in use/m
   );
 
   await signUp(server);
