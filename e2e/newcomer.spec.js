@@ -13,7 +13,7 @@ import {
   shown,
 } from './steps.js';
 
-const FINISH = 'Start exploring';
+const FINISH = 'Finish';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');

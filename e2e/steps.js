@@ -20,7 +20,7 @@ export async function openAs(page, traveller, path) {
 }
 
 export async function register(page) {
-  await button(page, 'Create an account').click();
+  await button(page, 'New here? Create an account').click();
   await field(page, 'Email').fill('nina@example.com');
   await field(page, 'Password').fill('a long test password');
   await button(page, 'Create account').click();
