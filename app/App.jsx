@@ -11,11 +11,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { keepSessionFresh } from './api/account';
 import { queryClient } from './api/queryClient';
+import { KeyboardProvider } from './components/common/keyboard';
 import RootNavigator from './navigation/RootNavigator';
 import { StandalonePage } from './platform/standalonePage';
 import { restoreDrafts } from './stores/drafts';
 import { restoreSession } from './stores/session';
-import { colors } from './theme';
+import { colors, sizes } from './theme';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -46,7 +47,9 @@ export default function App() {
       <StatusBar style="dark" />
       <View style={styles.window}>
         <SafeAreaProvider style={styles.column}>
-          <RootNavigator />
+          <KeyboardProvider>
+            <RootNavigator />
+          </KeyboardProvider>
         </SafeAreaProvider>
       </View>
     </QueryClientProvider>
@@ -55,5 +58,5 @@ export default function App() {
 
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center', backgroundColor: colors.hairline },
-  column: { width: '100%', maxWidth: 560 },
+  column: { width: '100%', maxWidth: sizes.column },
 });

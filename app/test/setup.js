@@ -12,3 +12,10 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => keychain.delete(key),
   };
 });
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);

@@ -5,7 +5,6 @@ import { useSignInGate } from '../auth/useSignInGate';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
 import Screen from '../common/Screen';
-import ValueRow from '../common/ValueRow';
 
 export default function ProfileScreen({ navigation }) {
   const user = useSession((session) => session.user);
@@ -16,7 +15,11 @@ export default function ProfileScreen({ navigation }) {
       {user?.onboarded ? (
         <>
           <PersonSummary person={user} />
-          <ValueRow label="My activities" onPress={() => navigation.navigate('MyActivities')} />
+          <Button
+            icon="calendar-outline"
+            label="My activities"
+            onPress={() => navigation.navigate('MyActivities')}
+          />
         </>
       ) : (
         <EmptyState
@@ -26,8 +29,8 @@ export default function ProfileScreen({ navigation }) {
           onAction={() => gate()}
         />
       )}
-      <ValueRow label="Credits" onPress={() => navigation.navigate('Credits')} />
       {user && <Button variant="secondary" label="Sign out" onPress={signOut} />}
+      <Button variant="link" label="Credits" onPress={() => navigation.navigate('Credits')} />
     </Screen>
   );
 }
