@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, before, test } from 'node:test';
+import { Temporal } from 'temporal-polyfill';
+
+import { activityBody, createActivity, listedIds } from '../../testing/activities.js';
+import { startTestServer } from '../../testing/server.js';
+
+let server;
+before(async () => {
+  server = await startTestServer();
+});
+after(() => server.close());
+
+/** The date on which Lisbon's clocks next move to `offset`, at least a day away. */
+function nextClockChange(offset) {
+  const now = Temporal.Instant.fromEpochMilliseconds(Number(server.clock.now()));
+  let moment = now.toZonedDateTimeISO('Europe/Lisbon').add({ days: 1 });
+  do moment = moment.getTimeZoneTransition('next');
+  while (moment.offset !== offset);
+  return moment.toPlainDate().toString();
+}
+
+async function refusedFields(host, changes) {
+  const { status, body } = await host.post('/activities', await activityBody(server, changes));
+  assert.equal(status, 400, JSON.stringify(changes));
+  return Object.keys(body.error.fields);
+}
+
+test('a new activity is open, with its host as the one member', async () => {
+  const host = await server.signUp();
+  const made = await createActivity(server, host, { type: 'trip', title: ' Sintra 🏰 ' });
+  assert.deepEqual(
+    [made.type, made.title, made.place.name, made.status, made.memberCount, made.host.id],
+    ['trip', 'Sintra 🏰', 'Lisbon', 'open', 1, host.user.id]
+  );
+  assert.deepEqual(await listedIds(host, '/me/activities'), [made.id]);
+});
+
+test('a guest cannot create one', async () => {
+  assert.equal((await server.guest.post('/activities', await activityBody(server))).status, 401);
+});
+
+test('bad input names its field and creates nothing', async () => {
+  const host = await server.signUp();
+  for (const change of [
+    { title: ' ' },
+    { type: 'party' },
+    { capacity: 2.5 },
+    { placeId: 'nowhere' },
+    { start: '2030-02-30T10:00' },
+    { end: '2020-01-01T10:00' },
+  ]) {
+    assert.ok((await refusedFields(host, change)).includes(Object.keys(change)[0]));
+  }
+  assert.deepEqual(await refusedFields(host, { days: -2 }), ['end']);
+  assert.deepEqual(await listedIds(host, '/me/activities'), []);
+});
+
+test("a repeated clientId gives the first result, and is each user's own", async () => {
+  const [ana, ben] = [await server.signUp(), await server.signUp()];
+  const clientId = randomUUID();
+  const made = await Promise.all([1, 2, 3].map(() => createActivity(server, ana, { clientId })));
+  const [id, ...others] = await listedIds(ana, '/me/activities');
+  assert.deepEqual([made.map((activity) => activity.id), others], [[id, id, id], []]);
+  assert.notEqual((await createActivity(server, ben, { clientId })).id, id);
+});
+
+test("times keep their wall clock and gain the place's offset", async () => {
+  const placeId = await server.placeId('Kathmandu');
+  const { start } = await createActivity(server, await server.signUp(), { placeId });
+  assert.match(start, /T19:00:00\+05:45$/);
+});
+
+test('a time that daylight saving skips is refused', async () => {
+  const date = nextClockChange('+01:00');
+  const times = { start: `${date}T01:30`, end: `${date}T05:00` };
+  assert.deepEqual(await refusedFields(await server.signUp(), times), ['start']);
+});
+
+test('a time that comes twice means the first', async () => {
+  const date = nextClockChange('+00:00');
+  const times = { start: `${date}T01:30`, end: `${date}T05:00` };
+  const { start, end } = await createActivity(server, await server.signUp(), times);
+  assert.deepEqual([start, end], [`${date}T01:30:00+01:00`, `${date}T05:00:00+00:00`]);
+});
