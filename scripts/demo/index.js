@@ -73,7 +73,12 @@ async function addActivity(dice, { hour, hours, ...idea }, place, [host, ...othe
 
 /** Makes the sample world through the real API. Gives a few `{ email, password, note }`. */
 export async function fillSampleWorld({ config, db, places }) {
-  const app = await buildApp({ config: { ...config, rateLimitScale: 1000 }, db, places });
+  const app = await buildApp({
+    config: { ...config, rateLimitScale: 1000 },
+    db,
+    places,
+    clock: { now: () => new Date() },
+  });
   const dice = seededDice(2027);
   try {
     const towns = [];
