@@ -34,7 +34,7 @@ export const ideasFor = ({ spot, dish, outing }) => [
   },
   {
     type: 'event',
-    title: `Market run, then we cook ${dish}`,
+    title: `Cook-along: ${dish}`,
     description: 'We shop together, cook in a shared kitchen and split the cost of ingredients.',
     hour: 11,
     hours: 4,
