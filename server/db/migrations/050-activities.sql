@@ -38,7 +38,8 @@ create table memberships (
 );
 create index memberships_by_user on memberships (user_id);
 
-create index activities_listed_by_start on activities (starts_at, id)
+-- With ends_at in these two, what is over is skipped without reading its row.
+create index activities_listed_by_start on activities (starts_at, id, ends_at)
   where visibility = 'public' and not cancelled and not hidden;
-create index activities_by_point on activities (lat, lng);
+create index activities_by_point on activities (lat, lng, ends_at);
 create index activities_by_place on activities (place_id);
