@@ -4,6 +4,7 @@ import uuid from 'react-native-uuid';
 import { ACTIVITY_TYPES, activityInput } from '../../../core/schemas/activity';
 import { useCreateActivity } from '../../api/activities';
 import { kindStyles } from '../../theme';
+import { useSignInGate } from '../auth/useSignInGate';
 import Screen from '../common/Screen';
 import ChoiceField from '../common/form/ChoiceField';
 import DateTimeField from '../common/form/DateTimeField';
@@ -15,7 +16,7 @@ import { useSchemaForm } from '../common/form/useSchemaForm';
 const TYPES = ACTIVITY_TYPES.map((id) => ({ id, ...kindStyles[id] }));
 const VISIBILITIES = [
   { id: 'public', label: 'Anyone' },
-  { id: 'invite', label: 'People I approve' },
+  { id: 'invite', label: 'People I invite by link' },
 ];
 
 // The id is kept with the draft, so sending again after a lost answer creates nothing twice.
@@ -38,6 +39,7 @@ const toInput = ({ place, capacity, ...values }) => ({
 });
 
 export default function CreateActivityScreen({ navigation }) {
+  const gate = useSignInGate();
   const create = useCreateActivity();
   const [defaultValues] = useState(blankActivity);
   const form = useSchemaForm({
@@ -47,8 +49,9 @@ export default function CreateActivityScreen({ navigation }) {
     toInput,
     fieldNames: { placeId: 'place' },
     onSubmit: async (input) => {
-      const { id } = await create.mutateAsync(input);
-      navigation.replace('Activity', { id });
+      const created = await gate(() => create.mutateAsync(input));
+      if (!created) throw new Error('Sign in to create this activity.');
+      navigation.replace('Activity', { id: created.id });
     },
   });
 

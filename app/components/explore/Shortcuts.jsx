@@ -44,5 +44,11 @@ const styles = StyleSheet.create({
   panel: { flexDirection: 'row', gap: spacing.lg },
   shortcut: { flex: 1, gap: spacing.xs },
   divider: { width: 1, backgroundColor: colors.hairline },
-  badge: { alignSelf: 'flex-start', padding: spacing.sm, borderRadius: radii.pill },
+  badge: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
 });
