@@ -11,6 +11,7 @@ import { accountRoutes } from './features/accounts/routes.js';
 import { authenticate, dropExpiredSessions } from './features/accounts/sessions.js';
 import { activityRoutes } from './features/activities/routes.js';
 import { basemapPlugin } from './features/map/basemap/plugin.js';
+import { mapRoutes } from './features/map/routes.js';
 import { photoRoutes } from './features/photos/routes.js';
 import { discardUnusedPhotos } from './features/photos/service.js';
 import { placeRoutes } from './features/places/routes.js';
@@ -22,7 +23,14 @@ import { withStoredPlaces } from './shared/places.js';
 import { createRateLimits } from './shared/rateLimits.js';
 import { createViewers } from './shared/viewers.js';
 
-const ROUTES = [systemRoutes, accountRoutes, photoRoutes, placeRoutes, activityRoutes].flat();
+const ROUTES = [
+  systemRoutes,
+  accountRoutes,
+  photoRoutes,
+  placeRoutes,
+  activityRoutes,
+  mapRoutes,
+].flat();
 const HOURLY_JOBS = [dropExpiredSessions, discardUnusedPhotos];
 
 async function addPlugins(app, config) {

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../components/common/Icon';
 import ExploreScreen from '../components/explore/ExploreScreen';
+import MapScreen from '../components/map/MapScreen';
 import ProfileScreen from '../components/profile/ProfileScreen';
 import { colors, fonts } from '../theme';
 
@@ -30,6 +31,7 @@ export default function TabNavigator() {
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
       }}>
       <Tab.Screen name="Explore" component={ExploreScreen} options={tab('Explore', 'compass')} />
+      <Tab.Screen name="Map" component={MapScreen} options={tab('Map', 'map')} />
       <Tab.Screen name="Profile" component={ProfileScreen} options={tab('Profile', 'person')} />
     </Tab.Navigator>
   );

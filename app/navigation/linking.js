@@ -6,7 +6,7 @@ export const linking = {
     // Puts the tabs under any linked screen, so that Back has somewhere to go.
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Explore: '', Profile: 'profile' } },
+      Tabs: { screens: { Explore: '', Map: 'map', Profile: 'profile' } },
       CreateActivity: 'activities/new',
       Activity: 'activities/:id',
       MyActivities: 'my-activities',
