@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ACTIVITY_TYPES } from '../../../core/schemas/activity';
-import { colors, kindStyles, radii, shadows, sizes, spacing } from '../../theme';
-import Chip from '../common/Chip';
-import ChipRow from '../common/ChipRow';
+import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import TypeChips from '../activities/TypeChips';
 import Icon from '../common/Icon';
 import PlaceSheet from '../common/PlaceSheet';
 import Tappable from '../common/Tappable';
@@ -23,17 +21,7 @@ export default function MapSearch({ place, onPlace, type, onType }) {
           {place ? placeLabel(place) : PROMPT}
         </Text>
       </Tappable>
-      <ChipRow>
-        <Chip label="All" selected={!type} onPress={() => onType(undefined)} />
-        {ACTIVITY_TYPES.map((id) => (
-          <Chip
-            key={id}
-            label={`${kindStyles[id].label}s`}
-            selected={type === id}
-            onPress={() => onType(id)}
-          />
-        ))}
-      </ChipRow>
+      <TypeChips type={type} onType={onType} />
       <PlaceSheet
         visible={isSearching}
         title="Where to?"
