@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { ACTIVITY_TYPES } from '../../../core/schemas/activity';
-import { kindStyles } from '../../theme';
+import TypeChips from '../activities/TypeChips';
 import Chip from '../common/Chip';
 import ChipRow from '../common/ChipRow';
 import Notice from '../common/Notice';
@@ -21,17 +20,7 @@ export default function ExploreFilters({ area, type, onType }) {
           onPress={() => setSearching(true)}
         />
       </ChipRow>
-      <ChipRow>
-        <Chip label="All" selected={!type} onPress={() => onType(undefined)} />
-        {ACTIVITY_TYPES.map((id) => (
-          <Chip
-            key={id}
-            label={`${kindStyles[id].label}s`}
-            selected={type === id}
-            onPress={() => onType(id)}
-          />
-        ))}
-      </ChipRow>
+      <TypeChips type={type} onType={onType} />
       {area.locationMissing && (
         <Notice
           tone="tip"
