@@ -28,16 +28,19 @@ export async function send(method, path, options = {}) {
   }
 }
 
+/** What one account began is never sent in another's name. */
+async function signsInAs(user) {
+  return (await askToSignIn()) && (!user || useSession.getState().user.id === user.id);
+}
+
 /** As `send`, but outlives a dead token: a read is repeated as a guest, a write after sign-in. */
 export async function request(method, path, options) {
   const { user } = useSession.getState();
   try {
     return await send(method, path, options);
   } catch (failure) {
-    if (failure.status !== 401 || !user) throw failure;
-    const isRead = method.toUpperCase() === 'GET';
-    const mayRepeat =
-      isRead || ((await askToSignIn()) && useSession.getState().user.id === user.id);
+    if (failure.status !== 401) throw failure;
+    const mayRepeat = method.toUpperCase() === 'GET' ? Boolean(user) : await signsInAs(user);
     if (!mayRepeat) throw failure;
     return send(method, path, options);
   }
