@@ -95,3 +95,23 @@ test('the clock ends an activity: ended outranks full, and cancelled outranks en
   assert.equal(await isListed(ana, open.activity), false);
   assert.deepEqual(await listedIds(ana, '/me/activities'), [full.activity.id]);
 });
+
+test('only members see an exact meeting point, unless it is a public venue', async () => {
+  const pin = { lat: 38.71634, lng: -9.13157, label: 'Blue door' };
+  const ana = await server.signUp();
+  const seesPin = async (client, path) => {
+    const text = JSON.stringify((await client.get(path)).body);
+    return Object.values(pin).map((detail) => text.includes(detail));
+  };
+  const [all, none] = [Array(3).fill(true), Array(3).fill(false)];
+  const { path } = await hosted({ meetingPoint: { ...pin, isPublic: false } });
+  assert.deepEqual(await seesPin(ana, path), none);
+  assert.deepEqual(await seesPin(server.guest, '/activities?limit=100'), none);
+  await ana.post(`${path}/join`);
+  assert.deepEqual(await seesPin(ana, path), all);
+  await ana.post(`${path}/leave`);
+  assert.deepEqual(await seesPin(ana, path), none);
+
+  const venue = await hosted({ meetingPoint: { ...pin, isPublic: true } });
+  assert.deepEqual(await seesPin(server.guest, venue.path), all);
+});
