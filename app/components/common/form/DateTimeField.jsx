@@ -28,6 +28,10 @@ const CALENDAR_THEME = {
   textDayFontFamily: fonts.regular,
   textDayHeaderFontFamily: fonts.regular,
   textMonthFontFamily: fonts.semibold,
+  weekVerticalMargin: 0,
+  'stylesheet.day.basic': {
+    base: { alignSelf: 'stretch', height: sizes.target, alignItems: 'center', paddingTop: 7 },
+  },
 };
 
 const renderArrow = (direction) => (
