@@ -18,7 +18,7 @@ const zones = [
     './app/stores',
     './app/platform',
   ]),
-  ...oneWay(['./server/features', './server/shared', './server/db']),
+  ...oneWay(['./server/features', './server/common', './server/db']),
   { target: './core', from: ['./app', './server'] },
   { target: './app', from: './server' },
   { target: './server', from: './app' },

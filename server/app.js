@@ -19,9 +19,9 @@ import { systemRoutes } from './features/system/routes.js';
 import { replyWithError } from './http/errorReplies.js';
 import { addRoute } from './http/routes.js';
 import { serveWebApp } from './http/webApp.js';
-import { withStoredPlaces } from './shared/places.js';
-import { createRateLimits } from './shared/rateLimits.js';
-import { createViewers } from './shared/viewers.js';
+import { withStoredPlaces } from './common/places.js';
+import { createRateLimits } from './common/rateLimits.js';
+import { createViewers } from './common/viewers.js';
 
 const ROUTES = [
   systemRoutes,

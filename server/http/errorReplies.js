@@ -1,4 +1,4 @@
-import { ApiError } from '../shared/errors.js';
+import { ApiError } from '../common/errors.js';
 
 const CODES = { 404: 'not_found', 413: 'too_large', 415: 'unsupported_type' };
 

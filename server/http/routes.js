@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { LIMITS } from '../../core/limits.js';
 import { fieldMessages } from '../../core/schemas/fields.js';
-import { ApiError, forbidden, invalid, notFound, unauthenticated } from '../shared/errors.js';
+import { ApiError, forbidden, invalid, notFound, unauthenticated } from '../common/errors.js';
 
 export const API_PREFIX = '/api/v1';
 

@@ -1,6 +1,6 @@
 import fastifyStatic from '@fastify/static';
 
-import { notFound } from '../shared/errors.js';
+import { notFound } from '../common/errors.js';
 
 const HASHED_FILE = /[.-][\da-f]{32}[.@]/;
 const NOT_A_SCREEN = /^\/(api|basemap|assets|_expo)\//;

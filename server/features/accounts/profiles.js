@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 
-import { invalid, notFound, refused } from '../../shared/errors.js';
-import { findPlace, rememberPlace } from '../../shared/places.js';
-import { firstRow, transact } from '../../shared/transactions.js';
-import { personVisible } from '../../shared/visibility.js';
+import { invalid, notFound, refused } from '../../common/errors.js';
+import { findPlace, rememberPlace } from '../../common/places.js';
+import { firstRow, transact } from '../../common/transactions.js';
+import { personVisible } from '../../common/visibility.js';
 import { showPhotos } from '../photos/service.js';
 
 // Response schemas choose which of these fields leave the server.

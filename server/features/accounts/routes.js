@@ -5,9 +5,9 @@ import { renewSession, signIn, signOut, signUp } from './sessions.js';
 import { INTERESTS } from '../../../core/interests.js';
 import { profileChanges, signInInput, signUpInput } from '../../../core/schemas/account.js';
 import { id } from '../../../core/schemas/fields.js';
-import { listOf } from '../../shared/paging.js';
-import { personSummary } from '../../shared/people.js';
-import { placeSchema } from '../../shared/places.js';
+import { listOf } from '../../common/paging.js';
+import { personSummary } from '../../common/people.js';
+import { placeSchema } from '../../common/places.js';
 
 const forSignedIn = z.object({
   bio: z.string(),

@@ -2,7 +2,7 @@ import argon2 from 'argon2';
 import { randomUUID } from 'node:crypto';
 
 import { readOwnProfile } from './profiles.js';
-import { forbidden, refused, unauthenticated } from '../../shared/errors.js';
+import { forbidden, refused, unauthenticated } from '../../common/errors.js';
 
 const SESSION_SECONDS = 30 * 86_400;
 const HASH_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };

@@ -4,10 +4,10 @@ import { publicPoint, requireNearby } from './meetingPoint.js';
 import { seat } from './membership.js';
 import { readActivity } from './queries.js';
 import { foldText } from '../../../core/text.js';
-import { openChat } from '../../shared/chatMembership.js';
-import { invalid } from '../../shared/errors.js';
-import { findPlace, rememberPlace } from '../../shared/places.js';
-import { createOnce } from '../../shared/transactions.js';
+import { openChat } from '../../common/chatMembership.js';
+import { invalid } from '../../common/errors.js';
+import { findPlace, rememberPlace } from '../../common/places.js';
+import { createOnce } from '../../common/transactions.js';
 
 /** A wall time at a place. One that daylight saving repeats means the first. */
 function atPlace(wallTime, place, field) {

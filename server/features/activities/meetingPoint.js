@@ -1,5 +1,5 @@
 import { distanceKm, snapToGrid } from '../../../core/geo.js';
-import { invalid } from '../../shared/errors.js';
+import { invalid } from '../../common/errors.js';
 
 const CITY_REACH_KM = 50;
 

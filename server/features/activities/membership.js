@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 
 import { findActivity, readActivity } from './queries.js';
-import { addChatMember, makeChatReadOnly, removeChatMember } from '../../shared/chatMembership.js';
-import { forbidden, notFound, refused } from '../../shared/errors.js';
-import { firstRow, transact } from '../../shared/transactions.js';
-import { personVisible } from '../../shared/visibility.js';
+import { addChatMember, makeChatReadOnly, removeChatMember } from '../../common/chatMembership.js';
+import { forbidden, notFound, refused } from '../../common/errors.js';
+import { firstRow, transact } from '../../common/transactions.js';
+import { personVisible } from '../../common/visibility.js';
 
 const CLOSED = {
   cancelled: 'This activity was cancelled',

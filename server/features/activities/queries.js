@@ -2,12 +2,12 @@ import { sql } from 'kysely';
 
 import { meetingPointFor } from './meetingPoint.js';
 import { foldText } from '../../../core/text.js';
-import { inArea } from '../../shared/area.js';
-import { notFound } from '../../shared/errors.js';
-import { keyset } from '../../shared/paging.js';
-import { personJson } from '../../shared/people.js';
-import { allRows, firstRow } from '../../shared/transactions.js';
-import { itemListed, itemVisible, personVisible } from '../../shared/visibility.js';
+import { inArea } from '../../common/area.js';
+import { notFound } from '../../common/errors.js';
+import { keyset } from '../../common/paging.js';
+import { personJson } from '../../common/people.js';
+import { allRows, firstRow } from '../../common/transactions.js';
+import { itemListed, itemVisible, personVisible } from '../../common/visibility.js';
 
 const ownState = ({ viewer }) =>
   sql`(select state from memberships where activity_id = a.id and user_id = ${viewer?.id ?? null})`;

@@ -12,10 +12,10 @@ import { browseActivities, listOwnActivities, readActivity } from './queries.js'
 import { LIMITS } from '../../../core/limits.js';
 import { ACTIVITY_TYPES, activityInput } from '../../../core/schemas/activity.js';
 import { id, optionalText, plainDate, position } from '../../../core/schemas/fields.js';
-import { areaQuery } from '../../shared/area.js';
-import { listOf, pageQuery } from '../../shared/paging.js';
-import { personSummary } from '../../shared/people.js';
-import { placeSchema } from '../../shared/places.js';
+import { areaQuery } from '../../common/area.js';
+import { listOf, pageQuery } from '../../common/paging.js';
+import { personSummary } from '../../common/people.js';
+import { placeSchema } from '../../common/places.js';
 
 const activity = z.object({
   id: z.string(),

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { groupSpots, MOST_PINS } from './grouping.js';
 import { project } from '../../../core/camera.js';
-import { allRows } from '../../shared/transactions.js';
+import { allRows } from '../../common/transactions.js';
 import { listedActivities } from '../activities/queries.js';
 
 /** One pin for each activity in view or, when there are too many, groups that count them all. */

@@ -3,8 +3,8 @@ import * as z from 'zod';
 import { readMap } from './queries.js';
 import { ACTIVITY_TYPES } from '../../../core/schemas/activity.js';
 import { plainDate } from '../../../core/schemas/fields.js';
-import { areaQuery } from '../../shared/area.js';
-import { listOf } from '../../shared/paging.js';
+import { areaQuery } from '../../common/area.js';
+import { listOf } from '../../common/paging.js';
 
 const CLOSEST_ZOOM = 24;
 const ZOOM_MESSAGE = `zoom must be from 0 to ${CLOSEST_ZOOM}`;

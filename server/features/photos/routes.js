@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { readPhoto, storePhoto } from './service.js';
 import { id } from '../../../core/schemas/fields.js';
-import { invalid } from '../../shared/errors.js';
+import { invalid } from '../../common/errors.js';
 
 async function readUpload(request) {
   try {

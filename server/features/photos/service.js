@@ -6,8 +6,8 @@ import sharp from 'sharp';
 
 import { LIMITS } from '../../../core/limits.js';
 import { id as idSchema } from '../../../core/schemas/fields.js';
-import { ApiError, invalid, notFound } from '../../shared/errors.js';
-import { allRows, firstRow } from '../../shared/transactions.js';
+import { ApiError, invalid, notFound } from '../../common/errors.js';
+import { allRows, firstRow } from '../../common/transactions.js';
 
 const URL_PREFIX = '/api/v1/uploads/';
 const EDGES = { full: LIMITS.photoEdge, thumb: LIMITS.thumbnailEdge };

@@ -1,8 +1,8 @@
 import { LIMITS } from '../../../core/limits.js';
 import { optionalText } from '../../../core/schemas/fields.js';
-import { positionQuery } from '../../shared/area.js';
-import { listOf, pageQuery } from '../../shared/paging.js';
-import { placeSchema } from '../../shared/places.js';
+import { positionQuery } from '../../common/area.js';
+import { listOf, pageQuery } from '../../common/paging.js';
+import { placeSchema } from '../../common/places.js';
 
 export const placeRoutes = [
   {
