@@ -7,6 +7,9 @@ import Fastify, { LogController } from 'fastify';
 
 import { LIMITS } from '../core/limits.js';
 import { openCluster } from './cluster/index.js';
+import { withStoredPlaces } from './common/places.js';
+import { createRateLimits } from './common/rateLimits.js';
+import { createViewers } from './common/viewers.js';
 import { accountRoutes } from './features/accounts/routes.js';
 import { authenticate, dropExpiredSessions } from './features/accounts/sessions.js';
 import { activityRoutes } from './features/activities/routes.js';
@@ -19,9 +22,6 @@ import { systemRoutes } from './features/system/routes.js';
 import { replyWithError } from './http/errorReplies.js';
 import { addRoute } from './http/routes.js';
 import { serveWebApp } from './http/webApp.js';
-import { withStoredPlaces } from './common/places.js';
-import { createRateLimits } from './common/rateLimits.js';
-import { createViewers } from './common/viewers.js';
 
 const ROUTES = [
   systemRoutes,
